@@ -1,0 +1,18 @@
+export const EXAMS_URL = 'blockbell://exams';
+
+/** Opens the week that contains today. */
+export const WEEK_URL = 'blockbell://week';
+
+const WEEK_URL_PATTERN = /^blockbell:\/\/week(?:\/(\d{4}-\d{2}-\d{2}))?$/;
+
+/** Returns the URL that opens the week that contains `date`. */
+export function createWeekUrl(date) {
+  return `${WEEK_URL}/${date}`;
+}
+
+/** Returns the tab that `url` opens as `{ screen, params }`, or null when `url` is not a route. */
+export function parseTabUrl(url) {
+  if (url === EXAMS_URL) return { screen: 'Exams' };
+  const weekMatch = WEEK_URL_PATTERN.exec(url);
+  return weekMatch ? { screen: 'Week', params: { date: weekMatch[1] ?? null } } : null;
+}
