@@ -4,6 +4,7 @@ import { groupItems } from './groupItems';
 const SATURDAY_INDEX = 5;
 const SUNDAY_INDEX = 6;
 const EMPTY_SATURDAY_WEIGHT = 0.5;
+const PARALLEL_DAY_WEIGHT = 1.5;
 const LAST_REGULAR_PERIOD = 8;
 const MIN_MEAL_BREAK_MINUTES = 30;
 
@@ -55,6 +56,11 @@ function buildCells(sessions, rows) {
     });
 }
 
+function getColumnWeight(weekdayIndex, cells) {
+  if (weekdayIndex === SATURDAY_INDEX && cells.length === 0) return EMPTY_SATURDAY_WEIGHT;
+  return cells.some((cell) => cell.laneCount > 1) ? PARALLEL_DAY_WEIGHT : 1;
+}
+
 /**
  * Returns the grid of a week from `listWeeks`, independent of its size on screen:
  * `rows` as `{ period, startTime, endTime, hasGapBefore }`, and `columns` as `{ date, weight, cells }`, where `weight`
@@ -69,8 +75,7 @@ export function buildWeekLayout(week) {
   const columns = Array.from({ length: columnCount }, (_, weekdayIndex) => {
     const date = addDays(week.startDate, weekdayIndex);
     const cells = buildCells(sessionsByDate.get(date) ?? [], rows);
-    const isEmptySaturday = weekdayIndex === SATURDAY_INDEX && cells.length === 0;
-    return { date, weight: isEmptySaturday ? EMPTY_SATURDAY_WEIGHT : 1, cells };
+    return { date, weight: getColumnWeight(weekdayIndex, cells), cells };
   });
   return { rows, columns };
 }

@@ -1,0 +1,16 @@
+function createExam({ id, importId, date, startTime, title }) {
+  // Exams on one date share a reminder, so they share its notificationId.
+  return { id, importId, sessionId: id, date, startTime, title, notificationId: `exam-${date}` };
+}
+
+/** Returns an exam for each exam session. A session that has one in `storedExams` keeps it, and so its id. */
+export function listExams(sessions, storedExams) {
+  const storedExamBySessionId = new Map(storedExams.map((exam) => [exam.sessionId, exam]));
+  return sessions
+    .filter((session) => session.kind === 'exam')
+    .map((session) => storedExamBySessionId.get(session.id) ?? createExam(session));
+}
+
+export function findExamSession(sessions, exam) {
+  return sessions.find((session) => session.id === exam.sessionId);
+}

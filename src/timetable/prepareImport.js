@@ -1,0 +1,43 @@
+import { getLocalDate } from './dates';
+import { listExamChanges, matchExams } from './examChanges';
+import { applyExamOverrides } from './examOverrides';
+
+function createImportRecord(parsedTerm, source, currentTimetable, now) {
+  return {
+    id: source.importId,
+    fileName: source.fileName,
+    importedAt: now.toISOString(),
+    termStart: parsedTerm.termStart,
+    termEnd: parsedTerm.termEnd,
+    firstWeekIndex: parsedTerm.firstWeekIndex,
+    weekCount: parsedTerm.weekCount,
+    warnings: parsedTerm.warnings.map((warning) => warning.code),
+    sourcePath: source.sourcePath,
+    sheetName: parsedTerm.sheetName,
+    revision: currentTimetable ? currentTimetable.importRecord.revision + 1 : 0,
+    active: true,
+  };
+}
+
+/**
+ * Turns `parsedTerm`, the result of `parseSheets`, into the `timetable` to store, and lists its `examChanges` against
+ * `currentTimetable` (null on a first import). `source` is `{ importId, fileName, sourcePath }`.
+ */
+export function prepareImport(parsedTerm, { source, currentTimetable, examOverrides, now }) {
+  const { importId } = source;
+  const today = getLocalDate(now);
+  const sessions = parsedTerm.sessions.map((session, index) => ({ id: `${importId}-${index}`, importId, ...session }));
+  const newExams = applyExamOverrides({ sessions, exams: [] }, examOverrides).exams;
+  const pairs = matchExams(currentTimetable?.exams ?? [], newExams, today);
+
+  const timetable = {
+    importRecord: createImportRecord(parsedTerm, source, currentTimetable, now),
+    sessions,
+    // A matched exam keeps its id, which is its calendar UID.
+    exams: pairs
+      .filter((pair) => pair.newExam)
+      .map(({ oldExam, newExam }) => ({ ...newExam, id: (oldExam ?? newExam).id })),
+    periods: parsedTerm.periods.map((period) => ({ importId, ...period })),
+  };
+  return { timetable, examChanges: currentTimetable ? listExamChanges(pairs, today) : null };
+}
