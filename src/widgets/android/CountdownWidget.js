@@ -1,0 +1,82 @@
+import { FlexWidget } from 'react-native-android-widget';
+import { FONT_SIZES, PALETTES } from '../theme';
+import { Logo } from './Logo';
+import { getScale } from './sizes';
+import { StyledText, WrappedText } from './StyledText';
+import { fitFontSize, LINE_HEIGHT_EMS, wrapText } from './textLayout';
+import { WidgetRoot } from './WidgetRoot';
+
+const DESIGN_SIZE = { width: 158, height: 158 };
+const MIN_COUNTDOWN_SIZE = 28;
+const MAX_COUNTDOWN_SIZE = 58;
+const SERIF_CHARACTER_EMS = 0.6;
+const TEXT_GAP = 2;
+
+function getMetrics(size, textSize) {
+  const scale = getScale(size, DESIGN_SIZE);
+  const padding = Math.min(18, size.width / 10, size.height / 10);
+  return {
+    scale,
+    padding,
+    width: size.width - 2 * padding,
+    height: size.height - 2 * padding,
+    titleSize: FONT_SIZES[textSize].title * scale,
+    captionSize: FONT_SIZES[textSize].caption * scale,
+  };
+}
+
+function CountdownMessage({ viewModel, size, scheme }) {
+  const { scale, padding, width, height, titleSize } = getMetrics(size, viewModel.textSize);
+  const colors = PALETTES[scheme].inverse;
+  return (
+    <WidgetRoot viewModel={viewModel} size={size} backgroundColor={colors.background} style={{ padding }}>
+      <Logo side={Math.min(34 * scale, height / 3)} />
+      <FlexWidget style={{ flex: 1 }} />
+      <WrappedText
+        text={viewModel.message}
+        width={width}
+        size={titleSize}
+        color={colors.text}
+        font="semibold"
+        maxLines={3}
+      />
+    </WidgetRoot>
+  );
+}
+
+export function CountdownWidget({ viewModel, size, scheme }) {
+  const { exam, caption, detail, textSize } = viewModel;
+  if (!exam) return <CountdownMessage viewModel={viewModel} size={size} scheme={scheme} />;
+
+  const { scale, padding, width, height, titleSize, captionSize } = getMetrics(size, textSize);
+  const colors = PALETTES[scheme][exam.tone];
+
+  // The title takes up to half of the height between the captions, and the countdown takes the remainder.
+  const sharedHeight = height - 2 * (captionSize * LINE_HEIGHT_EMS + TEXT_GAP);
+  const titleLineHeight = titleSize * LINE_HEIGHT_EMS;
+  const maxTitleHeight = Math.min(sharedHeight / 2, sharedHeight - MIN_COUNTDOWN_SIZE);
+  const maxLines = Math.max(1, Math.floor(maxTitleHeight / titleLineHeight));
+  const titleLines = wrapText(exam.title, { fontSize: titleSize, width, maxLines });
+  const countdownSize = Math.min(
+    MAX_COUNTDOWN_SIZE * scale,
+    sharedHeight - titleLines.length * titleLineHeight,
+    width / (exam.countdown.length * SERIF_CHARACTER_EMS),
+  );
+
+  return (
+    <WidgetRoot viewModel={viewModel} size={size} backgroundColor={colors.background} style={{ padding }}>
+      <StyledText text={caption} size={captionSize} color={colors.textSecondary} font="semibold" />
+      <StyledText text={exam.countdown} size={countdownSize} color={colors.accent} font="serif" />
+      <FlexWidget style={{ flex: 1 }} />
+      <StyledText
+        text={titleLines.join('\n')}
+        size={titleSize}
+        color={colors.text}
+        font="semibold"
+        maxLines={titleLines.length}
+      />
+      <FlexWidget style={{ height: TEXT_GAP }} />
+      <StyledText text={detail} size={fitFontSize(detail, captionSize, width)} color={colors.textSecondary} />
+    </WidgetRoot>
+  );
+}

@@ -1,0 +1,43 @@
+import { EXAMS_URL } from '../../navigation/links';
+import { buildWidgetSnapshot } from '../snapshot';
+import { buildMessageViewModel } from './message';
+import { buildExamSummary, describeNextExam } from './nextExam';
+import { joinParts } from './text';
+
+function buildExamDayLabels({ getText }, sameDayExams) {
+  const otherCount = sameDayExams.length - 1;
+  const moreLabel = otherCount > 0 && getText('widgets.countdown.moreToday', { count: otherCount });
+  return {
+    caption: getText('widgets.countdown.today'),
+    detail: joinParts([sameDayExams[0].startTime, moreLabel], ' · '),
+  };
+}
+
+function buildUpcomingLabels({ getText, formatDate }, sameDayExams) {
+  const date = formatDate(sameDayExams[0].date, 'compact');
+  const time = sameDayExams[0].startTime;
+  return {
+    caption: getText('widgets.countdown.nextExam', { count: sameDayExams.length }),
+    detail: time ? getText('widgets.countdown.dateAndTime', { date, time }) : date,
+  };
+}
+
+export function buildCountdownViewModel(context, instant) {
+  const { timetable, settings } = context;
+  const { nextExam } = buildWidgetSnapshot(timetable, instant);
+  if (!nextExam) {
+    return buildMessageViewModel(context, timetable.exams.length > 0 ? 'noExamsLeft' : 'noExams', EXAMS_URL);
+  }
+
+  const sameDayExams = timetable.exams.filter((exam) => exam.date === nextExam.date);
+  const buildLabels = nextExam.daysLeft === 0 ? buildExamDayLabels : buildUpcomingLabels;
+  const { caption, detail } = buildLabels(context, sameDayExams);
+  return {
+    exam: buildExamSummary(nextExam),
+    caption,
+    detail,
+    url: EXAMS_URL,
+    textSize: settings.textSize,
+    accessibilityLabel: joinParts([describeNextExam(context, nextExam), detail]),
+  };
+}

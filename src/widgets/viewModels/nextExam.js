@@ -1,0 +1,16 @@
+import { formatCountdown } from '../../timetable/countdown';
+import { joinParts, truncateText } from './text';
+
+/** `nextExam` is the field of a widget snapshot. */
+export function buildExamSummary(nextExam) {
+  return {
+    title: truncateText(nextExam.title),
+    countdown: formatCountdown(nextExam.daysLeft),
+    tone: nextExam.daysLeft === 0 ? 'examDay' : 'inverse',
+  };
+}
+
+/** Returns the countdown in words, for screen readers. */
+export function describeNextExam({ getText }, nextExam) {
+  return joinParts([truncateText(nextExam.title), getText('widgets.daysLeft', { count: nextExam.daysLeft })]);
+}
