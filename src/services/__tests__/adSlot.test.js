@@ -1,0 +1,5 @@
+import { adSlot } from '../adSlot';
+
+test('loads no ad', async () => {
+  expect(await adSlot.loadAd()).toBeNull();
+});
