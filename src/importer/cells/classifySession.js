@@ -1,0 +1,87 @@
+import {
+  ASSESSED_ACTIVITIES,
+  CLINICAL_SKILL_FORMATS,
+  CONJUNCTION_WORDS,
+  CONJUNCTIONS,
+  EXAM_TERMS,
+  EXAM_TOPICS,
+  EXAM_WORDS,
+  EXCLUDED_PHRASES,
+  NO_CLASS_TERMS,
+  NO_CLASS_WORDS,
+  PBL_TERMS,
+  PRACTICAL_TERMS,
+  PROCEDURE_QUALIFIERS,
+  REVIEW_TERMS,
+  TEST_QUALIFIERS,
+} from '../keywords';
+import { createAlternation, joinSpacedSyllables } from '../text';
+
+const WORD_END = '(?![a-z가-힣])';
+const NUMBER_SUFFIX = String.raw`(?:[ #-]?(?:\d{1,2}[차회]?|[ivx]{1,4}))?(?: ?\([^()]*\))?`;
+
+const EXCLUDED_PHRASE = new RegExp(createAlternation(EXCLUDED_PHRASES), 'g');
+const CLINICAL_PROCEDURE = new RegExp(
+  String.raw`(?<![a-z&'])(?:${createAlternation(PROCEDURE_QUALIFIERS)}[ -](?:exam|test)|${createAlternation(TEST_QUALIFIERS)}[ -]test)`,
+  'g',
+);
+const EXAM_TERM = new RegExp(
+  String.raw`${createAlternation(EXAM_TERMS)}|\d ?차 ?평가|재시(?![가-힣])|(?<![a-z])${createAlternation(EXAM_WORDS)}(?![a-z])`,
+);
+const EXAM_AS_TOPIC = new RegExp(`(?:${EXAM_TERM.source})(?:의| ?${createAlternation(EXAM_TOPICS)})${WORD_END}`, 'g');
+const REVIEW_TERM = new RegExp(`${createAlternation(REVIEW_TERMS)}(?! ?(?:포함|없음))`);
+const CONJUNCTION = new RegExp(
+  `${createAlternation(CONJUNCTIONS)}|(?<![a-z가-힣])${createAlternation(CONJUNCTION_WORDS)}${WORD_END}`,
+);
+const PARENTHESIZED_TEXT = /\([^()]*\)/g;
+const REVIEW_OBJECT_START = /^(?: session)? ?(?:[:(-]|(?:of|for|on|before)\b)/;
+const FINAL_ASSESSMENT = new RegExp(`평가${NUMBER_SUFFIX}$`);
+const ACTIVITY_ASSESSMENT = new RegExp(
+  `${createAlternation(ASSESSED_ACTIVITIES)}${NUMBER_SUFFIX} ?${FINAL_ASSESSMENT.source}`,
+);
+const CLINICAL_SKILL_FORMAT = new RegExp(createAlternation(CLINICAL_SKILL_FORMATS));
+const ASSESSMENT_WITH_REVIEW = new RegExp(`평가${NUMBER_SUFFIX} ?(?:및|and|&|[+]) ?${REVIEW_TERM.source}`);
+
+const NO_CLASS = new RegExp(`${createAlternation(NO_CLASS_TERMS)}|${createAlternation(NO_CLASS_WORDS)}${WORD_END}`);
+const PRACTICAL = new RegExp(createAlternation(PRACTICAL_TERMS));
+const FINAL_LAB = new RegExp(String.raw`\blab${NUMBER_SUFFIX}$`, 'i');
+const PBL = new RegExp(createAlternation(PBL_TERMS));
+
+function prepareText(text) {
+  return joinSpacedSyllables(text.toLowerCase()).replace(EXCLUDED_PHRASE, '_');
+}
+
+/** True when `text` has an exam term that is not the object of a review term. */
+function hasExamTerm(text) {
+  const segments = text.split(REVIEW_TERM);
+  return segments.some((segment, index) => {
+    const pieces = segment.split(EXAM_TERM);
+    if (pieces.length === 1 || (index > 0 && REVIEW_OBJECT_START.test(segment))) return false;
+    const precedesReviewTerm = index < segments.length - 1;
+    return !precedesReviewTerm || CONJUNCTION.test(pieces.at(-1).replace(PARENTHESIZED_TEXT, ''));
+  });
+}
+
+/** 평가 also means the evaluation of a patient, so it names an exam only in these contexts. */
+function hasAssessmentTerm(text) {
+  const isSkillAssessment = FINAL_ASSESSMENT.test(text) && CLINICAL_SKILL_FORMAT.test(text);
+  return isSkillAssessment || ACTIVITY_ASSESSMENT.test(text) || ASSESSMENT_WITH_REVIEW.test(text);
+}
+
+/** `text` is normalized and on one line. */
+export function isExamText(text) {
+  const examText = prepareText(text).replace(CLINICAL_PROCEDURE, '_').replace(EXAM_AS_TOPIC, '_');
+  return hasExamTerm(examText) || hasAssessmentTerm(examText);
+}
+
+/** Returns 'other', 'practical', 'pbl' or 'lecture' for a result of `splitCellText`. */
+export function classifyNonExam({ title, kindText }) {
+  const text = prepareText(kindText);
+  if (NO_CLASS.test(text)) return 'other';
+  if (PRACTICAL.test(text) || FINAL_LAB.test(title)) return 'practical';
+  return PBL.test(text) ? 'pbl' : 'lecture';
+}
+
+export function classifySession(parts) {
+  return isExamText(parts.kindText) ? 'exam' : classifyNonExam(parts);
+}

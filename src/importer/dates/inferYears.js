@@ -1,0 +1,102 @@
+import { countDaysBetween } from '../../timetable/dates';
+import { groupItems } from '../../timetable/groupItems';
+import { findMaximum } from '../findMaximum';
+import { memoize } from '../memoize';
+import { findNearestYear, getRunSpan, getYear, joinSpans, matchesWeekdays, measureProximity } from './runYears';
+import { findFullDate, findTitleYear } from './yearHints';
+
+// Nearest first. A date falls on each weekday within six years of any year.
+const YEAR_DIFFERENCES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6];
+const MAX_DAYS_FROM_ISSUE_TO_TERM = 120;
+
+function hasPrintedYear(run) {
+  return run.entries.some((entry) => entry.year !== null);
+}
+
+/**
+ * Returns the start year that most dates of `run` imply. A spreadsheet gives a date typed as '3/9' the year of
+ * typing, so an adjacent year wins if the printed weekdays fit it and it is nearer to `today`.
+ */
+function choosePrintedYear(run, today) {
+  const entriesByYear = groupItems(
+    run.entries.filter((entry) => entry.year !== null),
+    (entry) => entry.year - entry.yearOffset,
+  );
+  const getProximity = (year) => measureProximity(run, year, { start: today, end: today });
+  const majorityYear = findMaximum([...entriesByYear.keys()], (year) => entriesByYear.get(year).length, getProximity);
+  const weekdayYears = [majorityYear + 1, majorityYear - 1].filter((year) => matchesWeekdays(run, year));
+  return findMaximum([majorityYear, ...weekdayYears], getProximity);
+}
+
+function getTermSpan(runs, startYear) {
+  return runs
+    .slice(1)
+    .reduce(
+      (span, run) => joinSpans(getRunSpan(run, findNearestYear(run, span)), span),
+      getRunSpan(runs[0], startYear),
+    );
+}
+
+/** Returns the year of `date`, or the year before when that puts `date` inside the term. */
+function estimateFromDate(runs, date) {
+  const year = getYear(date);
+  return getTermSpan(runs, year - 1).end >= date ? year - 1 : year;
+}
+
+/** A file that is issued late in a year, after the term's dates in that year, is for the next year. */
+function estimateFromFullDate(runs, fullDate) {
+  const year = estimateFromDate(runs, fullDate);
+  const daysToNextTerm = countDaysBetween(fullDate, getTermSpan(runs, year + 1).start);
+  return getTermSpan(runs, year).end < fullDate && daysToNextTerm <= MAX_DAYS_FROM_ISSUE_TO_TERM ? year + 1 : year;
+}
+
+/** A run that ends before the first month of an academic year lies in its second calendar year. */
+function estimateFromTitle(run, { year, firstMonth }) {
+  const lastEntry = run.entries.at(-1);
+  return lastEntry.yearOffset === 0 && lastEntry.month < firstMonth ? year + 1 : year;
+}
+
+/** Estimates each run by its title, except a run under the same calendar year as the one before: it may be in January. */
+function estimateFromTitles(runs, titles) {
+  return runs.map((run, index) => {
+    const [previous, title] = [titles[index - 1], titles[index]];
+    const continuesPrevious = title.firstMonth === 1 && previous?.firstMonth === 1 && previous.year === title.year;
+    return continuesPrevious ? null : estimateFromTitle(run, title);
+  });
+}
+
+/** For a file whose headers have no year. `years` has an estimate for the first run, and may have one for others. */
+function estimateYears(runs, sheets, today) {
+  const fullDate = findFullDate(sheets);
+  if (fullDate) return { years: [estimateFromFullDate(runs, fullDate)], isAssumed: false };
+
+  const getTitleYear = memoize(findTitleYear);
+  const titledSheet = sheets.find((sheet) => getTitleYear(sheet));
+  if (!titledSheet) return { years: [estimateFromDate(runs, today)], isAssumed: true };
+
+  const titles = runs.map((run) => getTitleYear(run.sheet) ?? getTitleYear(titledSheet));
+  return { years: estimateFromTitles(runs, titles), isAssumed: false };
+}
+
+function findWeekdayYear(run, estimatedYear) {
+  return estimatedYear + (YEAR_DIFFERENCES.find((difference) => matchesWeekdays(run, estimatedYear + difference)) ?? 0);
+}
+
+/** Returns `{ startYear, isAssumed }` for each of `runs`. `isAssumed` is true for a year that the file does not state. */
+export function inferYears(runs, sheets, today) {
+  const printedYears = runs.map((run) => (hasPrintedYear(run) ? choosePrintedYear(run, today) : null));
+  const printedIndex = printedYears.findIndex((year) => year !== null);
+  const estimate = printedIndex === -1 ? estimateYears(runs, sheets, today) : { years: [], isAssumed: false };
+  let knownSpan = printedIndex === -1 ? null : getRunSpan(runs[printedIndex], printedYears[printedIndex]);
+
+  return runs.map((run, index) => {
+    if (printedYears[index] !== null) return { startYear: printedYears[index], isAssumed: false };
+
+    const estimatedYear = estimate.years[index] ?? findNearestYear(run, knownSpan);
+    // A date that is far from all others is more likely mistyped than in another year.
+    const isIsolatedDate = run.entries.length === 1 && runs.length > 1;
+    const startYear = isIsolatedDate ? estimatedYear : findWeekdayYear(run, estimatedYear);
+    knownSpan = joinSpans(getRunSpan(run, startYear), knownSpan);
+    return { startYear, isAssumed: estimate.isAssumed || startYear !== estimatedYear };
+  });
+}

@@ -1,0 +1,29 @@
+import { AXIS_CAPTIONS, DAY_PARTS, DETAIL_CAPTIONS, NOTE_LABELS } from '../keywords';
+import { createAlternation } from '../text';
+import { parseWeekday } from './parseDateText';
+
+const WEEK_NUMBER = String.raw`(?:제? ?\d\d? ?주차?|week ?\d\d?)`;
+const AXIS_CAPTION = new RegExp(`^(?:${WEEK_NUMBER}|${createAlternation([...AXIS_CAPTIONS, ...DAY_PARTS])})$`);
+const DETAIL_CAPTION = new RegExp(`^${createAlternation(DETAIL_CAPTIONS)}$`);
+const NOTE_OR_TITLE_START = new RegExp(
+  String.raw`^(?:[※*■□▶●○◆★☆•]|20\d\d|[[(<]?(?:${WEEK_NUMBER}|${createAlternation(NOTE_LABELS)})(?![a-z가-힣]))`,
+);
+
+export function isMealCell(cell) {
+  return cell.label !== null && cell.label.isMeal;
+}
+
+/** True for text that describes an axis of the grid: a date, a weekday, a period, a week number or a caption. */
+export function isAxisCell({ date, label, searchText }) {
+  return (
+    date?.hasNote === false || label !== null || parseWeekday(searchText) !== null || AXIS_CAPTION.test(searchText)
+  );
+}
+
+export function isDetailCaption(cell) {
+  return DETAIL_CAPTION.test(cell.searchText);
+}
+
+export function isNoteOrTitle(cell) {
+  return NOTE_OR_TITLE_START.test(cell.searchText);
+}

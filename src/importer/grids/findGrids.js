@@ -1,0 +1,109 @@
+import { isAxisCell, isDetailCaption, isMealCell, isNoteOrTitle } from './cellRoles';
+import { findHeaders } from './findHeaders';
+import { findSlots } from './findSlots';
+import { parseWeekday } from './parseDateText';
+import { buildRows, listCells, sliceRow, transposeCells } from './sheetCells';
+
+/** Returns the rows between headers[headerIndex] and the next header that shares a column with it. */
+function listRowsBelow(rows, headers, headerIndex) {
+  const { rowIndex, labelColumns, dateCells } = headers[headerIndex];
+  for (let index = headerIndex + 1; index < headers.length; index += 1) {
+    const next = headers[index];
+    const sharesColumn =
+      next.labelColumns.left <= dateCells.at(-1).right && next.dateCells.at(-1).right >= labelColumns.left;
+    if (sharesColumn) return rows.slice(rowIndex + 1, next.rowIndex);
+  }
+  return rows.slice(rowIndex + 1);
+}
+
+/** A grid's body runs to its last slot, and on to the first blank row, note or title. */
+function listBodyRows(rowsBelow, slots) {
+  let { bottom } = slots.at(-1);
+  for (const row of rowsBelow) {
+    if (row.top === bottom + 1 && !row.cells.some((cell) => cell.top === row.top && isNoteOrTitle(cell))) bottom += 1;
+  }
+  return rowsBelow.filter((row) => row.top <= bottom);
+}
+
+/** Returns the cells that start in one of `rows` and overlap `columns`. A cell that only names a meal is blank. */
+function listColumnCells(rows, columns) {
+  const cells = [];
+  for (const row of rows) {
+    for (const cell of sliceRow(row, columns)) {
+      if (cell.top === row.top && !isMealCell(cell)) cells.push(cell);
+    }
+  }
+  return cells;
+}
+
+function findPrintedWeekday(dateCell, adjacentRows) {
+  const weekdayIndexes = listColumnCells(adjacentRows, dateCell).map((cell) => parseWeekday(cell.searchText));
+  return weekdayIndexes.find((weekdayIndex) => weekdayIndex !== null) ?? null;
+}
+
+function createDay(dateCell, { bodyRows, adjacentRows, slots }) {
+  const columnCells = listColumnCells(bodyRows, dateCell);
+  const captions = columnCells.filter((cell) => cell.top < slots[0].top && isDetailCaption(cell));
+  const isOutsideSlots = (cell) => cell.bottom < slots[0].top || cell.top > slots.at(-1).bottom;
+  return {
+    dateCell,
+    weekdayIndex: dateCell.date.weekdayIndex ?? findPrintedWeekday(dateCell, adjacentRows),
+    detailColumns: captions.map((cell) => cell.left).filter((column) => column > dateCell.left),
+    cells: columnCells.filter((cell) => cell.top !== captions[0]?.top && !(isOutsideSlots(cell) && isAxisCell(cell))),
+  };
+}
+
+function listGrids(rows) {
+  const headers = findHeaders(rows);
+  return headers.flatMap(({ rowIndex, labelColumns, dateCells }, headerIndex) => {
+    const rowsBelow = listRowsBelow(rows, headers, headerIndex);
+    const slots = findSlots(rowsBelow, labelColumns);
+    if (slots.length === 0) return [];
+
+    const bodyRows = listBodyRows(rowsBelow, slots);
+    const adjacentRows = [rows[rowIndex + 1], rows[rowIndex - 1]].filter((row) => row?.top < slots[0].top);
+    const days = dateCells.map((dateCell) => createDay(dateCell, { bodyRows, adjacentRows, slots }));
+    return [{ labelColumns, slots, days }];
+  });
+}
+
+/** Returns the text to the right of a period label that no grid holds. This covers a week whose header is unreadable. */
+function listCellsWithoutDate(rows, grids, datedCells) {
+  const labelColumns = new Set();
+  for (const grid of grids) {
+    for (let column = grid.labelColumns.left; column <= grid.labelColumns.right; column += 1) labelColumns.add(column);
+  }
+  return rows.flatMap(({ top, cells }) => {
+    const labelIndex = cells.findIndex((cell) => cell.label && labelColumns.has(cell.left));
+    if (labelIndex === -1) return [];
+    return cells.slice(labelIndex + 1).filter((cell) => cell.top === top && !datedCells.has(cell) && !isAxisCell(cell));
+  });
+}
+
+function scanCells(cells) {
+  const rows = buildRows(cells);
+  const grids = listGrids(rows);
+  const days = grids.flatMap((grid) => grid.days);
+  const datedCells = new Set(days.flatMap((day) => day.cells));
+  const cellsWithoutDate = listCellsWithoutDate(rows, grids, datedCells);
+
+  // A lone date, such as the date of issue, can stand above a table whose columns have no dates.
+  const isUndatedTable = days.length === grids.length && cellsWithoutDate.length >= Math.max(1, datedCells.size);
+  if (isUndatedTable) return { grids: [], dayCount: 0, cellsWithoutDate: [], otherCells: cells };
+  const otherCells = cells.filter((cell) => !cell.label && !datedCells.has(cell));
+  return { grids, dayCount: days.length, cellsWithoutDate, otherCells };
+}
+
+/**
+ * Returns `{ name, grids, dayCount, cellsWithoutDate, otherCells }` for `sheet`, in the orientation that has more days.
+ * A grid has `slots` (see `findSlots`) and `days`. A day is `{ dateCell, weekdayIndex, detailColumns, cells }`, where
+ * `weekdayIndex` is the printed weekday or null. `otherCells` are titles, headers and notes.
+ */
+export function findGrids(sheet) {
+  const cells = listCells(sheet);
+  const upright = scanCells(cells);
+  if (upright.grids.some((grid) => grid.days.length > 2)) return { name: sheet.name, ...upright };
+
+  const transposed = scanCells(transposeCells(cells));
+  return { name: sheet.name, ...(transposed.dayCount > upright.dayCount ? transposed : upright) };
+}

@@ -1,0 +1,6 @@
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const MAX_UNZIPPED_BYTES = 30 * BYTES_PER_MEGABYTE;
+export const MAX_WEEK_COUNT = 40;
+export const MAX_WARNING_ADDRESSES = 3;

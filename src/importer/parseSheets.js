@@ -1,0 +1,36 @@
+import { buildTimetable } from './buildTimetable';
+import { chooseSheets } from './chooseSheets';
+import { resolveDates } from './dates/resolveDates';
+import { extractSessions } from './extractSessions';
+import { findGrids } from './grids/findGrids';
+import { ImportError } from './ImportError';
+import { listWarnings } from './listWarnings';
+import { resolvePeriods } from './resolvePeriods';
+
+function assertHasSessions(sessions, grids) {
+  if (sessions.length === 0) throw new ImportError('noSessions', `no session to import in ${grids.length} grids`);
+}
+
+/**
+ * Converts the result of `readWorkbook` to
+ * `{ sheetOptions, sheetName, termStart, termEnd, firstWeekIndex, weekCount, warnings, periods, sessions }`,
+ * or throws an ImportError. `sheetName` selects one of `sheetOptions`; any other value selects the first.
+ */
+export function parseSheets(sheets, { today, sheetName }) {
+  const scannedSheets = sheets.filter((sheet) => !sheet.isHidden).map(findGrids);
+  if (scannedSheets.every((sheet) => sheet.grids.length === 0)) {
+    throw new ImportError('noDateHeader', `no dates with period labels in ${scannedSheets.length} visible sheets`);
+  }
+
+  const choice = chooseSheets(resolveDates(scannedSheets, today), sheetName);
+  const grids = resolvePeriods(choice.sheets.flatMap((sheet) => sheet.grids));
+  const { sessions, cellsWithoutPeriod } = extractSessions(grids);
+  assertHasSessions(sessions, grids);
+
+  const term = buildTimetable(grids, sessions, today);
+  assertHasSessions(term.timetable.sessions, grids);
+
+  const cellsWithoutDate = choice.sheets.flatMap((sheet) => sheet.cellsWithoutDate);
+  const warnings = listWarnings({ grids, term, cellsWithoutDate, cellsWithoutPeriod });
+  return { sheetOptions: choice.sheetOptions, sheetName: choice.sheetName, warnings, ...term.timetable };
+}

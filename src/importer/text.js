@@ -1,0 +1,36 @@
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+// NFKC would turn these into a Hangul vowel and a Hangul letter, where people mean a middle dot and a space.
+const HANGUL_MIDDLE_DOT = 'ㆍ';
+const HANGUL_FILLER = '\u3164';
+// NFKC would join a circled number and a following time into one number.
+const CIRCLED_NUMBER_BEFORE_DIGIT = /[①-⑳](?=\d)/g;
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S \n]/g;
+const LINE_BREAK = /[\r\n]/;
+const SPACED_SYLLABLES = /(?<![가-힣])[가-힣](?:\s[가-힣](?![가-힣]))+/g;
+const WHITESPACE = /\s/g;
+const SPECIAL_CHARACTERS = /[.*+?^${}()|[\]\\]/g;
+
+/** Returns `text` in NFKC, with single spaces, LF line breaks, trimmed lines and no empty line. */
+export function normalizeText(text) {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replaceAll(HANGUL_MIDDLE_DOT, '·')
+    .replaceAll(HANGUL_FILLER, ' ')
+    .replace(CIRCLED_NUMBER_BEFORE_DIGIT, '$& ')
+    .normalize('NFKC')
+    .trim()
+    .replace(IRREGULAR_WHITESPACE, (whitespace) => (LINE_BREAK.test(whitespace) ? '\n' : ' '));
+}
+
+/** Removes the letter spacing from words such as '중 간 고 사'. */
+export function joinSpacedSyllables(text) {
+  return text.replace(SPACED_SYLLABLES, (syllables) => syllables.replace(WHITESPACE, ''));
+}
+
+/** Returns the source of a regular expression that matches any of `keywords`. A space in a keyword is optional. */
+export function createAlternation(keywords) {
+  const sources = [...keywords]
+    .sort((left, right) => right.length - left.length)
+    .map((keyword) => keyword.replace(SPECIAL_CHARACTERS, '\\$&').replaceAll(' ', ' ?'));
+  return `(?:${sources.join('|')})`;
+}
