@@ -1,0 +1,6 @@
+import Constants from 'expo-constants';
+
+export const appInfo = {
+  version: Constants.expoConfig.version,
+  contactAddress: Constants.expoConfig.extra.contactAddress,
+};
