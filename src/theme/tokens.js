@@ -75,7 +75,7 @@ export const FONTS = {
 /** Font size of a grid cell by `settings.textSize`. */
 export const CELL_FONT_SIZES = { s: 10, m: 11, l: 13 };
 
-export const SPACING = { screen: 20, gap: 12 };
+export const SPACING = { screen: 20, card: 16, gap: 12 };
 export const RADII = { cell: 7, button: 16, card: 20, sheet: 24, capsule: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const ICON_STROKE_WIDTH = 1.75;

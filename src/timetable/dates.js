@@ -58,3 +58,8 @@ export function createLocalInstant(date, time = '00:00') {
   const [hours, minutes] = time.split(':').map(Number);
   return new Date(year, month - 1, day, hours, minutes);
 }
+
+/** Returns an instant that only carries `time`, on a date with no daylight saving transition. */
+export function createTimeOfDayInstant(time) {
+  return createLocalInstant('2026-01-15', time);
+}

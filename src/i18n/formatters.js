@@ -1,0 +1,26 @@
+// The Korean honorific is appended only to a bare Korean name: not to "김교수" or "Dr. Lee".
+const BARE_KOREAN_NAME_PATTERN = /^[가-힣]+(?<!교수|교수님)[A-Za-z]?$/;
+
+export function formatProfessor(name, { getText }) {
+  return BARE_KOREAN_NAME_PATTERN.test(name) ? getText('session.professorName', { name }) : name;
+}
+
+export function formatPeriods({ periodStart, periodEnd }, { getText }) {
+  return getText(periodStart === periodEnd ? 'session.period' : 'session.periods', { periodStart, periodEnd });
+}
+
+export function formatTimeRange({ startTime, endTime }) {
+  return `${startTime}–${endTime}`;
+}
+
+export function formatTermRange({ termStart, termEnd }, { formatDate }) {
+  const isSameYear = termStart.slice(0, 4) === termEnd.slice(0, 4);
+  const startText = formatDate(termStart, isSameYear ? 'rangeStart' : 'monthDayYear');
+  const endText = formatDate(termEnd, isSameYear ? 'rangeEnd' : 'monthDayYear');
+  return `${startText} – ${endText}`;
+}
+
+/** Appends the time range to `dateText`, unless the exam has no known time. */
+export function formatExamSchedule(exam, session, dateText) {
+  return exam.startTime === null ? dateText : `${dateText} · ${formatTimeRange(session)}`;
+}
