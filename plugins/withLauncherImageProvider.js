@@ -15,27 +15,18 @@ const PROVIDER_ATTRIBUTES = [
   },
 ];
 
-const HOME_CATEGORY = 'android.intent.category.HOME';
-
-function replaceProvider(application) {
-  const replacedNames = PROVIDER_ATTRIBUTES.map((attributes) => attributes['android:name']);
-  const otherProviders = (application.provider ?? []).filter(({ $ }) => !replacedNames.includes($['android:name']));
-  application.provider = [...otherProviders, ...PROVIDER_ATTRIBUTES.map((attributes) => ({ $: attributes }))];
-}
-
-/** From Android 11 on, PackageManager returns only the apps that match a declared query. */
-function addLauncherQuery(queries) {
-  if (queries.intent.some((intent) => intent.category?.[0].$['android:name'] === HOME_CATEGORY)) return;
-  queries.intent.push({
-    action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
-    category: [{ $: { 'android:name': HOME_CATEGORY } }],
-  });
-}
+// From Android 11 on, PackageManager returns only the apps that match a declared query.
+const LAUNCHER_QUERY = {
+  action: [{ $: { 'android:name': 'android.intent.action.MAIN' } }],
+  category: [{ $: { 'android:name': 'android.intent.category.HOME' } }],
+};
 
 function withProviderManifest(config) {
   return withAndroidManifest(config, (modConfig) => {
-    replaceProvider(AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults));
-    addLauncherQuery(modConfig.modResults.manifest.queries[0]);
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.provider ??= [];
+    application.provider.push(...PROVIDER_ATTRIBUTES.map((attributes) => ({ $: attributes })));
+    modConfig.modResults.manifest.queries[0].intent.push(LAUNCHER_QUERY);
     return modConfig;
   });
 }

@@ -41,8 +41,7 @@ function withClockActions(config, widgetNames) {
     for (const widgetName of widgetNames) {
       const receiver = application.receiver.find(({ $ }) => $['android:name'] === `.widget.${widgetName}`);
       const [intentFilter] = receiver['intent-filter'];
-      const actionNames = new Set([...intentFilter.action.map(({ $ }) => $['android:name']), ...CLOCK_ACTIONS]);
-      intentFilter.action = [...actionNames].map((actionName) => ({ $: { 'android:name': actionName } }));
+      intentFilter.action.push(...CLOCK_ACTIONS.map((actionName) => ({ $: { 'android:name': actionName } })));
     }
     return modConfig;
   });

@@ -24,10 +24,8 @@ const DISCARD_REPLAYED_INTENT = `    if (savedInstanceState != null || (intent.f
  */
 module.exports = function withRestoredActivityIntents(config) {
   return withMainActivity(config, (modConfig) => {
-    const { contents } = modConfig.modResults;
-    if (contents.includes(RETAIN_NEW_INTENT)) return modConfig;
     modConfig.modResults.contents = replaceOrThrow(
-      AndroidConfig.CodeMod.addImports(contents, IMPORTS, false),
+      AndroidConfig.CodeMod.addImports(modConfig.modResults.contents, IMPORTS, false),
       ON_CREATE_DECLARATION,
       RETAIN_NEW_INTENT + ON_CREATE_DECLARATION + DISCARD_REPLAYED_INTENT,
     );
