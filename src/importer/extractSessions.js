@@ -1,5 +1,4 @@
-import { parseCellText } from './cells/parseCellText';
-import { memoize } from './memoize';
+import { createCellTextParser } from './cells/createCellTextParser';
 import { findEndTime, formatTimeRange, HALF_DAY_MINUTES } from './times';
 
 /** Returns the blocks of which `cell` is a further line: the one above it in its period, or those that it details. */
@@ -14,7 +13,15 @@ function findParentBlocks(blocks, cell, { first, last }, detailColumns) {
   return blocksToLeft.filter((block) => block.left === nearestColumn);
 }
 
-/** Groups the cells of `day` into blocks, `{ first, last, left, cells }`: the cells and the period range of a session. */
+function appendLine(block, cell) {
+  block.text += `\n${cell.text}`;
+  block.rawText += `\n${cell.rawText}`;
+}
+
+/**
+ * Groups the cells of `day` into one block for each session.
+ * A block is `{ first, last, left, text, rawText }`, where `first` and `last` are elements of `periods`.
+ */
 function groupIntoBlocks({ cells, detailColumns }, periods) {
   const blocks = [];
   const cellsWithoutPeriod = [];
@@ -25,9 +32,9 @@ function groupIntoBlocks({ cells, detailColumns }, periods) {
       continue;
     }
     const last = periods.findLast((period) => period.top <= cell.bottom);
-    const block = { first, last, left: cell.left, cells: [cell] };
+    const block = { first, last, left: cell.left, text: cell.text, rawText: cell.rawText };
     const parents = findParentBlocks(blocks, cell, block, detailColumns);
-    for (const parent of parents) parent.cells.push(cell);
+    for (const parent of parents) appendLine(parent, cell);
     if (parents.length === 0) blocks.push(block);
   }
   return { blocks, cellsWithoutPeriod };
@@ -44,13 +51,9 @@ function resolveTimeRange({ first, last }, leadingTimes) {
   return formatTimeRange(start, end > start ? end : start + first.end - first.start);
 }
 
-function joinBlockText(block) {
-  return block.cells.map((cell) => cell.text).join('\n');
-}
-
 function createSession(date, block, parseText) {
-  const rawText = block.cells.map((cell) => cell.rawText.replaceAll('\r\n', '\n')).join('\n');
-  const { title, professor, kind, leadingTimes } = parseText(joinBlockText(block));
+  const rawText = block.rawText.replaceAll('\r\n', '\n');
+  const { title, professor, kind, leadingTimes } = parseText(block.text);
   const { startTime, endTime } = resolveTimeRange(block, leadingTimes);
   const periodStart = block.first.period;
   const periodEnd = block.last.period;
@@ -61,7 +64,7 @@ function createSession(date, block, parseText) {
 function joinRepeatedExams(blocks, periods, parseText) {
   const examBlockByText = new Map();
   return blocks.filter((block) => {
-    const text = joinBlockText(block);
+    const { text } = block;
     if (parseText(text).kind !== 'exam') return true;
     const previous = examBlockByText.get(text);
     const isContinuation = previous && periods.indexOf(block.first) === periods.indexOf(previous.last) + 1;
@@ -79,7 +82,7 @@ function removeDuplicates(sessions) {
 
 /** Returns `{ sessions, cellsWithoutPeriod }` for `grids`, the result of `resolvePeriods`. */
 export function extractSessions(grids) {
-  const parseText = memoize(parseCellText);
+  const parseText = createCellTextParser();
   const sessions = [];
   const cellsWithoutPeriod = [];
   for (const { days, periods } of grids) {

@@ -29,14 +29,15 @@ export const DETAIL_CAPTIONS =
   splitList(`교수, 교수명, 담당, 담당 교수, 담당자, 강사, 강의자, 교원, 소속, 강의실, 장소, 주제, 내용,
   강의 주제, 강의 제목, 강의 내용, 수업 주제, 수업 내용, professor, instructor, lecturer, faculty, room, location, venue, topic`);
 export const NOTE_LABELS =
-  splitList(`범례, 비고, 참고, 주의, 유의 사항, 공지, 장소, 강의실, 준비물, 과제, 범위, 시험 범위, 교재,
+  splitList(`범례, 비고, 참고, 주의, 유의 사항, 공지, 안내, 장소, 강의실, 준비물, 과제, 범위, 시험 범위, 교재,
   legend, key, note, notes, remarks, room, location, venue, reading`);
 
 // Kinds
 
 export const EXAM_TERMS =
   splitList(`시험, 중간 고사, 기말 고사, 모의 고사, 수시 고사, 정기 고사, 종합 고사, 졸업 고사, 총괄 평가,
-  종합 평가, 총합 평가, 형성 평가, 중간 평가, 기말 평가, 최종 평가, 수시 평가, 지필 평가, 필기 평가, 실기 평가, 구술 평가, 수행평가, 땡시`);
+  종합 평가, 총합 평가, 형성 평가, 중간 평가, 기말 평가, 최종 평가, 수시 평가, 정기 평가,
+  지필 평가, 필기 평가, 실기 평가, 구술 평가, 수행평가, 땡시`);
 export const EXAM_WORDS = splitList(`exam, exams, test, retest, midterm, midterms, mid-term, finals,
   final examination, written examination, practical examination, block examination, makeup examination,
   re-examination, summative assessment, formative assessment`);
@@ -48,23 +49,26 @@ export const REVIEW_TERMS = splitList('리뷰, 피드백, 해설, 풀이, 강평
 /** These do so only directly after it. */
 export const EXAM_TOPICS =
   splitList(`준비, 대비, 공부, 안내, 설명회, 오리엔테이션, 결과, 성적 확인, 성적 발표, 이의, 없음, 취소,
-  prep, preparation, orientation, briefing, results, q&a, skills, technique, techniques, tube, of the, cancelled`);
+  prep, preparation, orientation, briefing, results, q&a, skills, technique, techniques, tube, cancelled`);
 export const CONJUNCTIONS = [...splitList('및, &, +, /, ·'), ','];
 export const CONJUNCTION_WORDS = splitList('and, then, with, 후, 과, 와');
 /** Phrases that contain a keyword of some kind and are not of that kind. */
 export const EXCLUDED_PHRASES =
   splitList(`임상 시험, 시험관, 시험법, 시험적, 시험장, 시험실, 독성시험, 동물시험, 대조 시험, 부하 시험,
-  유발 시험, 피부시험, 단자 시험, 첩포 시험, 반응시험, 교차 시험, 적합 시험, 감수성 시험, 동등성 시험, 기능시험, 억제 시험, 자극 시험, 부재시,
+  유발 시험, 단자 시험, 첩포 시험, 반응시험, 교차 시험, 적합 시험, 감수성 시험, 동등성 시험, 간기능 시험, 폐기능 시험,
+  억제 시험, 자극 시험, 부재시,
   존재시, 중재시, 화재시, 환자 1차 평가, 환자의 1차 평가, 환자 2차 평가, 환자의 2차 평가, 노인 종합 평가, 강의평가, 수업평가, 동료 평가,
-  만족도 평가, 예방학, 처방학, 실습실, 실습동, pbl실, pbl 룸, pbl room, holiday heart, drug holiday`);
+  만족도 평가, 예방학, 처방학, 실습실, 실습동, pbl실, pbl 룸, pbl room, exam hall, exam room, test-taking,
+  holiday heart, drug holiday`);
 /** Before "exam" or "test", these name a clinical or statistical procedure. */
 export const PROCEDURE_QUALIFIERS = splitList(`physical, neurologic, neurological, mental status, mental state, pelvic,
-  breast, rectal, abdominal, eye, fundus, fundoscopic, nerve, knee, shoulder, joint, newborn, bedside, function, stress,
-  tolerance, diagnostic, screening, t, z, f, chi-square, chi-squared, exact, rank, hypothesis, statistical`);
+  breast, rectal, abdominal, eye, fundus, fundoscopic, cranial nerve, knee, shoulder, newborn, bedside`);
 /** These do so only before "test": a "Blood Exam" ends a block on blood. */
-export const TEST_QUALIFIERS = splitList(`blood, skin, urine, stool, breath, sweat, pregnancy, genetic, antibody,
-  antigen, allergy, patch, prick, pap, pcr, coombs, tuberculin, hearing, vision, exercise, treadmill, tilt, walk,
-  challenge, provocation, stimulation, suppression, susceptibility, sensitivity, laboratory`);
+export const TEST_QUALIFIERS = splitList(`blood, skin, urine, stool, breath, sweat, pregnancy, genetic, antibody, drug,
+  antigen, allergy, patch, prick, pap, pcr, coombs, tuberculin, hearing, vision, exercise, treadmill, tilt, walk, stress,
+  tolerance, challenge, provocation, stimulation, suppression, susceptibility, sensitivity, laboratory, diagnostic,
+  screening, liver function, lung function, pulmonary function, kidney function, renal function, thyroid function,
+  autonomic function, platelet function, t, z, chi-square, chi-squared, exact, rank, hypothesis, statistical`);
 export const NO_CLASS_TERMS = splitList('휴강, 공휴일, 자율 학습, 자기 주도 학습, 자가 학습, 개교 기념, 재량 휴업');
 /** Matched only at the end of a word: 신정 is a holiday and 신정맥 is a vein. */
 export const NO_CLASS_WORDS =
@@ -115,12 +119,14 @@ export const NON_NAME_WORDS =
   온라인, 오프라인, 동영상, 원격, 화상, 손상, 심전도, 심부전, 신부전, 고혈압, 부정맥, 황달, 복수, 부종, 변비, 설사, 구토, 기침, 장애,
   마취, 봉합, 채혈, 주사, 이식, 장기, 장기이식, 백신, 기생충, 진균, 원충, 방사선, 초음파, 전해질, 지질, 지방, 호르몬, 백혈구, 임파선,
   송과선, 손목, 하악, 상완, 전완, 연수, 위생, 안전, 예방, 가정, 인지, 기분, 정서, 성찰, 사례, 봉사, 진로, 소통, 지도, 전이, 진화, 배아,
-  정자, 유산, 고령, 한의학, 방문, 제한, 허혈, 이명, 고열, 오심, 서맥, 상주, 전신, 국소, 장소, 주제, 주간, 조기, 초기, 시간, 유도`);
+  정자, 유산, 고령, 한의학, 방문, 제한, 허혈, 이명, 고열, 오심, 서맥, 상주, 전신, 국소, 장소, 주제, 주간, 조기, 초기, 시간, 유도,
+  주임, 허리, 이뇨제, 조영제, 강심제, 진정제`);
 export const NON_NAME_ENDINGS =
-  splitList(`론, 염, 증, 암, 법, 과, 팀, 반, 층, 뼈, 병, 통, 막, 액, 제, 계, 질, 적, 및, 와, 형성,
+  splitList(`론, 염, 증, 암, 법, 과, 팀, 반, 층, 뼈, 병, 통, 막, 액, 계, 질, 적, 및, 와, 형성,
   의학, 리학, 과학, 전학, 직학, 경학, 역학, 화학, 부학, 물학, 장학, 양학, 계학, 문학, 방학, 견학, 수술, 시술, 식술, 합술, 영술, 검사, 치료,
   질환, 신경, 세포, 관절, 동맥, 정맥, 혈관, 생리, 병리, 약리, 윤리, 해부, 기능, 구조, 대사, 장애, 요약, 정리, 개요, 입문, 시험, 고사, 평가,
-  재시, 실습, 학습, 연습, 수업, 강의, 특강, 보강, 휴강, 교육, 발표, 토론, 토의, 상담, 면담, 리뷰, 풀이, 해설, 휴일, 학년, 강당, 의실, 교실`);
+  재시, 실습, 학습, 연습, 수업, 강의, 특강, 보강, 휴강, 교육, 발표, 토론, 토의, 상담, 면담, 리뷰, 풀이, 해설, 휴일, 학년, 강당, 의실, 교실,
+  교수, 박사, 강사, 원장`);
 export const ROMANIZED_SURNAMES = splitList(`kim, lee, yi, park, choi, jung, jeong, chung, kang, cho, jo, yoon, yun,
   jang, chang, lim, han, oh, seo, suh, shin, kwon, hwang, ahn, song, ryu, yoo, jeon, hong, ko, moon, yang, bae, baek`);
 export const NAME_PARTICLES = splitList('van, von, de, del, der, den, da, di, la, le, al, bin');
@@ -132,6 +138,7 @@ export const NON_NAME_LATIN_WORDS = splitList(`exam, test, quiz, midterm, final,
   abdomen, pelvis, spine, heart, lung, liver, kidney, brain, bone, bones, muscle, muscles, nerve, nerves, blood, skin,
   eye, ear, knee, cell, cells, tissue, system, systems, cycle, renal, cardiac, disease, diseases, disorder, disorders,
   failure, syndrome, cancer, tumor, trauma, injury, shock, pain, fever, asthma, diabetes, stroke, drugs, imaging,
-  learning, training, reading, written, oral, theory, practice, principles, methods, rounds, club, self-study, break`);
+  learning, training, reading, written, oral, theory, practice, principles, methods, rounds, club, self-study, break,
+  plexus, artery, arteries, vein, veins, gland, glands, joint, joints, tract, cavity, wall, cord, acid, acids, balance`);
 export const NON_NAME_LATIN_ENDINGS = splitList(`ology, tomy, tion, tions, sion, itis, osis, emia, thmia, pathy, graphy,
   scopy, therapy, iatry, istry, ics, ism, ment, vascular, atory, ical, unity`);

@@ -1,8 +1,12 @@
-/** Returns a version of the one-parameter function `computeValue` that runs once for each distinct argument. */
+/** Returns a version of `computeValue` that runs once for each distinct key. It must not return undefined. */
 export function memoize(computeValue) {
   const valuesByKey = new Map();
   return (key) => {
-    if (!valuesByKey.has(key)) valuesByKey.set(key, computeValue(key));
-    return valuesByKey.get(key);
+    let value = valuesByKey.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      valuesByKey.set(key, value);
+    }
+    return value;
   };
 }

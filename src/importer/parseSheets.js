@@ -30,7 +30,11 @@ export function parseSheets(sheets, { today, sheetName }) {
   const term = buildTimetable(grids, sessions, today);
   assertHasSessions(term.timetable.sessions, grids);
 
-  const cellsWithoutDate = choice.sheets.flatMap((sheet) => sheet.cellsWithoutDate);
-  const warnings = listWarnings({ grids, term, cellsWithoutDate, cellsWithoutPeriod });
+  const warnings = listWarnings({
+    grids,
+    term,
+    cellsWithoutDate: choice.sheets.flatMap((sheet) => sheet.cellsWithoutDate),
+    cellsWithoutPeriod: choice.sheets.flatMap((sheet) => sheet.cellsWithoutPeriod).concat(cellsWithoutPeriod),
+  });
   return { sheetOptions: choice.sheetOptions, sheetName: choice.sheetName, warnings, ...term.timetable };
 }

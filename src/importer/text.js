@@ -1,3 +1,5 @@
+// Words of ASCII and precomposed Hangul with one space or line break between them, as in most cells.
+const NORMALIZED_TEXT = /^[!-~가-힣]+(?:[ \n][!-~가-힣]+)*$/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 // NFKC would turn these into a Hangul vowel and a Hangul letter, where people mean a middle dot and a space.
 const HANGUL_MIDDLE_DOT = 'ㆍ';
@@ -12,6 +14,7 @@ const SPECIAL_CHARACTERS = /[.*+?^${}()|[\]\\]/g;
 
 /** Returns `text` in NFKC, with single spaces, LF line breaks, trimmed lines and no empty line. */
 export function normalizeText(text) {
+  if (NORMALIZED_TEXT.test(text)) return text;
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replaceAll(HANGUL_MIDDLE_DOT, '·')
@@ -27,10 +30,18 @@ export function joinSpacedSyllables(text) {
   return text.replace(SPACED_SYLLABLES, (syllables) => syllables.replace(WHITESPACE, ''));
 }
 
-/** Returns the source of a regular expression that matches any of `keywords`. A space in a keyword is optional. */
+function escapeText(text) {
+  return text.replace(SPECIAL_CHARACTERS, '\\$&');
+}
+
+/**
+ * Returns the source of a regular expression that matches any of `keywords`, longest first. A space in a keyword is
+ * optional. The lookahead lets an interpreting engine, as in Hermes, reject a position without trying each keyword.
+ */
 export function createAlternation(keywords) {
+  const initials = [...new Set(keywords.map((keyword) => escapeText(keyword[0])))];
   const sources = [...keywords]
     .sort((left, right) => right.length - left.length)
-    .map((keyword) => keyword.replace(SPECIAL_CHARACTERS, '\\$&').replaceAll(' ', ' ?'));
-  return `(?:${sources.join('|')})`;
+    .map((keyword) => escapeText(keyword).replaceAll(' ', ' ?'));
+  return `(?:(?=[${initials.join('')}])(?:${sources.join('|')}))`;
 }

@@ -47,9 +47,7 @@ const PRACTICAL = new RegExp(createAlternation(PRACTICAL_TERMS));
 const FINAL_LAB = new RegExp(String.raw`\blab${NUMBER_SUFFIX}$`, 'i');
 const PBL = new RegExp(createAlternation(PBL_TERMS));
 
-function prepareText(text) {
-  return joinSpacedSyllables(text.toLowerCase()).replace(EXCLUDED_PHRASE, '_');
-}
+const ANY_EXAM_TERM = new RegExp(`평가|${EXAM_TERM.source}`);
 
 /** True when `text` has an exam term that is not the object of a review term. */
 function hasExamTerm(text) {
@@ -68,20 +66,35 @@ function hasAssessmentTerm(text) {
   return isSkillAssessment || ACTIVITY_ASSESSMENT.test(text) || ASSESSMENT_WITH_REVIEW.test(text);
 }
 
+function toSearchText(text) {
+  return joinSpacedSyllables(text.toLowerCase());
+}
+
+function isExam(searchText) {
+  if (!ANY_EXAM_TERM.test(searchText)) return false;
+  const text = searchText.replace(EXCLUDED_PHRASE, '_').replace(CLINICAL_PROCEDURE, '_').replace(EXAM_AS_TOPIC, '_');
+  return hasExamTerm(text) || hasAssessmentTerm(text);
+}
+
+function findNonExamKind(searchText, title) {
+  const hasTerm = (pattern) => pattern.test(searchText) && pattern.test(searchText.replace(EXCLUDED_PHRASE, '_'));
+  if (hasTerm(NO_CLASS)) return 'other';
+  if (hasTerm(PRACTICAL) || FINAL_LAB.test(title)) return 'practical';
+  return hasTerm(PBL) ? 'pbl' : 'lecture';
+}
+
 /** `text` is normalized and on one line. */
 export function isExamText(text) {
-  const examText = prepareText(text).replace(CLINICAL_PROCEDURE, '_').replace(EXAM_AS_TOPIC, '_');
-  return hasExamTerm(examText) || hasAssessmentTerm(examText);
+  return isExam(toSearchText(text));
 }
 
 /** Returns 'other', 'practical', 'pbl' or 'lecture' for a result of `splitCellText`. */
 export function classifyNonExam({ title, kindText }) {
-  const text = prepareText(kindText);
-  if (NO_CLASS.test(text)) return 'other';
-  if (PRACTICAL.test(text) || FINAL_LAB.test(title)) return 'practical';
-  return PBL.test(text) ? 'pbl' : 'lecture';
+  return findNonExamKind(toSearchText(kindText), title);
 }
 
-export function classifySession(parts) {
-  return isExamText(parts.kindText) ? 'exam' : classifyNonExam(parts);
+/** Returns the kind for a result of `splitCellText`. */
+export function classifySession({ title, kindText }) {
+  const searchText = toSearchText(kindText);
+  return isExam(searchText) ? 'exam' : findNonExamKind(searchText, title);
 }

@@ -1,4 +1,3 @@
-import { CONTINUATION_WORDS } from '../keywords';
 import { isExamText } from './classifySession';
 import { isDepartment, parseKoreanName } from './koreanNames';
 import { isLatinName } from './latinNames';
@@ -36,10 +35,15 @@ function findAfterDash(line) {
 }
 
 function findInBrackets(line) {
-  for (const match of [...line.matchAll(BRACKETED_TEXT)].reverse()) {
+  const texts = line.match(BRACKETED_TEXT);
+  if (!texts) return null;
+  const hangulIndex = line.search(HANGUL);
+  let start = line.length;
+  for (const text of texts.reverse()) {
+    start = line.lastIndexOf(text, start - text.length);
     // Latin words in brackets after a Korean term are usually its translation.
-    const name = parseNameList(match[0].slice(1, -1).trim(), HANGUL.test(line.slice(0, match.index)));
-    if (name) return { name, start: match.index, end: match.index + match[0].length };
+    const name = parseNameList(text.slice(1, -1).trim(), hangulIndex !== -1 && hangulIndex < start);
+    if (name) return { name, start, end: start + text.length };
   }
   return null;
 }
@@ -50,33 +54,19 @@ function findBeforeHonorific(line) {
   return name ? { name, start: match.index, end: line.length } : null;
 }
 
-function canStartName(previousLine) {
-  return (
-    previousLine !== undefined && !CONTINUATION_WORDS.includes(previousLine.slice(previousLine.lastIndexOf(' ') + 1))
-  );
-}
-
 /**
- * Finds the last part of `lines` that can be a person's name and is not the start of the cell.
- * Returns `{ name, textBefore, textAfter }`, or null.
+ * Returns the last name in `line` as `{ name, start, end }`, or null. The range includes its brackets, honorific and
+ * department. `canBeWholeLine` allows a name that is the whole line.
  */
-export function findProfessor(lines) {
-  for (let index = lines.length - 1; index >= 0; index -= 1) {
-    const line = lines[index];
-    const match =
-      findAfterDash(line) ??
-      findInBrackets(line) ??
-      (canStartName(lines[index - 1]) ? findInWholeLine(line) : null) ??
-      findBeforeHonorific(line);
-    if (!match || (index === 0 && match.start === 0)) continue;
+export function findProfessor(line, canBeWholeLine) {
+  const match =
+    findAfterDash(line) ??
+    findInBrackets(line) ??
+    (canBeWholeLine ? findInWholeLine(line) : null) ??
+    findBeforeHonorific(line);
+  if (!match) return null;
 
-    // An exam term beside the name, as in '(홍길동, 재시험)', still decides the kind.
-    const end = isExamText(line.slice(match.start, match.end).replace(match.name, '')) ? match.start : match.end;
-    return {
-      name: match.name,
-      textBefore: [...lines.slice(0, index), line.slice(0, match.start)].join(' ').trim(),
-      textAfter: [line.slice(end), ...lines.slice(index + 1)].join(' ').trim(),
-    };
-  }
-  return null;
+  // An exam term beside the name, as in '(홍길동, 재시험)', stays outside the range, so that it decides the kind.
+  const hasExamTerm = isExamText(line.slice(match.start, match.end).replace(match.name, ''));
+  return hasExamTerm ? { ...match, end: match.start } : match;
 }

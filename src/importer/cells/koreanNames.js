@@ -31,9 +31,8 @@ function hasNonNameEnding(word) {
  */
 export function isKoreanName(word) {
   const match = NAME_FORM.exec(word);
-  if (!match) return false;
+  if (!match || NON_NAME_WORD_SET.has(word) || hasNonNameEnding(word)) return false;
   const [, surname, givenName] = match;
-  if (NON_NAME_WORD_SET.has(surname + givenName) || hasNonNameEnding(surname + givenName)) return false;
   return (givenName.length === 2 && COMMON_SURNAMES.includes(surname)) || USUAL_GIVEN_NAME.test(givenName);
 }
 
@@ -46,6 +45,7 @@ function hasNameForm(word) {
  * After a label such as '담당:' (`isLabelled`), or with an honorific, any word in the form of a name is one.
  */
 export function parseKoreanName(text, isLabelled) {
+  if (isKoreanName(text)) return text;
   const titledSurname = SURNAME_WITH_TITLE.exec(text);
   if (titledSurname) return titledSurname[1];
 

@@ -12,6 +12,8 @@ const MAX_WORD_COUNT = 4;
 const LATIN_TEXT = /^[A-Za-zÀ-ž][A-Za-zÀ-ž .'’-]+$/;
 const LEADING_HONORIFIC = new RegExp(`^${createAlternation(LATIN_HONORIFICS)}[. ]+[^. ]`, 'i');
 const CAPITALIZED_WORD = /^(?:[A-Z][.'’])*[A-ZÀ-Þ][a-zß-ž]/;
+// Shorter uppercase text is an abbreviation.
+const UPPERCASE_FULL_NAME = /^[A-Z.'’ -]+ [A-Z'’-]{5,}$/;
 const INITIALS = /^(?:[A-Z]\.-?){1,3}$/;
 const NON_NAME_ENDING = new RegExp(`${createAlternation(NON_NAME_LATIN_ENDINGS)}$`);
 const NON_NAME_WORD_SET = new Set(NON_NAME_LATIN_WORDS);
@@ -39,5 +41,6 @@ export function isLatinName(text, needsEvidence) {
 
   const fullWords = words.filter((word) => !INITIALS.test(word) && !NAME_PARTICLES.includes(word));
   if (needsEvidence && fullWords.length === words.length) return false;
+  if (UPPERCASE_FULL_NAME.test(text)) return true;
   return fullWords.length > 0 && fullWords.every((word) => CAPITALIZED_WORD.test(word));
 }

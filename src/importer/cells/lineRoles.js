@@ -9,6 +9,7 @@ const MAX_ROOM_LENGTH = 30;
 export const PROFESSOR_LABEL = new RegExp(`^${createAlternation(PROFESSOR_LABELS)} ?: ?`, 'i');
 export const NAME_SEPARATOR = /[,/·&;]| and | 및 /;
 const ENCLOSING_PARENTHESES = /^\(([^()]*)\)$/;
+const FIRST_WORD = /[\w가-힣]+/;
 const NOTE_LABEL = new RegExp(`^(?:※|${createAlternation(NOTE_LABELS)} ?:)`, 'i');
 const KOREAN_ROOM = new RegExp(String.raw`(?:\d ?(?:호실?|층)|${createAlternation(ROOM_ENDINGS)})[ a-z\d-]*$`, 'i');
 const ENGLISH_ROOM = new RegExp(String.raw`\b${createAlternation(ROOM_WORDS)}\b\.? ?[a-z]?[\d-]*[a-z]?$`, 'i');
@@ -31,7 +32,7 @@ function isNote(text) {
 
 export function isRoom(text) {
   if (text.length > MAX_ROOM_LENGTH || !(KOREAN_ROOM.test(text) || ENGLISH_ROOM.test(text))) return false;
-  const startsWithName = hasLatinHonorific(text) || isKoreanName(text.split(NAME_SEPARATOR)[0].split(' ')[0]);
+  const startsWithName = hasLatinHonorific(text) || isKoreanName(FIRST_WORD.exec(text)[0]);
   return !startsWithName && !isExamText(text);
 }
 

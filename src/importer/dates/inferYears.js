@@ -15,17 +15,19 @@ function hasPrintedYear(run) {
 
 /**
  * Returns the start year that most dates of `run` imply. A spreadsheet gives a date typed as '3/9' the year of
- * typing, so an adjacent year wins if the printed weekdays fit it and it is nearer to `today`.
+ * typing, so the majority proves nothing when all dates have one year, and the year nearer to `today` wins: across
+ * December and January, and where the printed weekdays fit an adjacent year.
  */
 function choosePrintedYear(run, today) {
-  const entriesByYear = groupItems(
-    run.entries.filter((entry) => entry.year !== null),
-    (entry) => entry.year - entry.yearOffset,
-  );
+  const entries = run.entries.filter((entry) => entry.year !== null);
+  const entriesByYear = groupItems(entries, (entry) => entry.year - entry.yearOffset);
+  const hasOneYear = entries.every((entry) => entry.year === entries[0].year);
+  const countVotes = (year) => (hasOneYear ? 0 : entriesByYear.get(year).length);
   const getProximity = (year) => measureProximity(run, year, { start: today, end: today });
-  const majorityYear = findMaximum([...entriesByYear.keys()], (year) => entriesByYear.get(year).length, getProximity);
-  const weekdayYears = [majorityYear + 1, majorityYear - 1].filter((year) => matchesWeekdays(run, year));
-  return findMaximum([majorityYear, ...weekdayYears], getProximity);
+
+  const printedYear = findMaximum([...entriesByYear.keys()], countVotes, getProximity);
+  const weekdayYears = [printedYear + 1, printedYear - 1].filter((year) => matchesWeekdays(run, year));
+  return findMaximum([printedYear, ...weekdayYears], getProximity);
 }
 
 function getTermSpan(runs, startYear) {

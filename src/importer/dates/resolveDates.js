@@ -26,15 +26,15 @@ function applyResolutions(sheet, resolutions) {
     days: days.filter(isResolved).map((day) => ({ ...day, ...resolutions.get(day.dateCell) })),
   }));
   return {
-    name: sheet.name,
+    ...sheet,
     grids: grids.filter((grid) => grid.days.length > 0),
     cellsWithoutDate: sheet.cellsWithoutDate.concat(unresolvedDays.flatMap((day) => day.cells)),
   };
 }
 
 /**
- * Takes the results of `findGrids`, of which at least one has a grid. Returns `{ name, grids, cellsWithoutDate }` for
- * each, where every day also has `date`, `isCorrected` and `isYearAssumed`.
+ * Returns `sheets`, the results of `findGrids`, with `date`, `isCorrected` and `isYearAssumed` added to each day.
+ * At least one sheet must have a grid.
  */
 export function resolveDates(sheets, today) {
   const resolutions = resolveDateCells(sheets, today);

@@ -11,7 +11,7 @@ const FULL_DATE =
 const KOREAN_ACADEMIC_YEAR = /(?<!\d)(?:20)?(\d\d)(?: ?학년도|(?:년도? ?|[-_ ])제?[12] ?학기)/;
 const FIRST_SEMESTER = /1 ?학기/;
 const YEAR_RANGE = /(?<!\d)20(\d\d) ?[-/~–] ?(?:20)?(\d\d)(?!\d)/;
-const CALENDAR_YEAR = /(?<![\d-])20(\d\d)(?!\d| ?(?:호|학번))/;
+const CALENDAR_YEAR = /(?<![\d-]|class of |room )20(\d\d)(?!\d| ?(?:호|학번))/;
 
 function listHintTexts(sheet) {
   const texts = sheet.otherCells.map((cell) => cell.searchText).filter((text) => text.length <= MAX_TEXT_LENGTH);

@@ -9,8 +9,9 @@ const NOTE_OR_TITLE_START = new RegExp(
   String.raw`^(?:[※*■□▶●○◆★☆•]|20\d\d|[[(<]?(?:${WEEK_NUMBER}|${createAlternation(NOTE_LABELS)})(?![a-z가-힣]))`,
 );
 
-export function isMealCell(cell) {
-  return cell.label !== null && cell.label.isMeal;
+/** True for a cell that only names a meal, or holds the 0 that a formula gives for an empty cell. */
+export function isBlankCell({ label, text }) {
+  return label !== null && (label.isMeal || text === '0');
 }
 
 /** True for text that describes an axis of the grid: a date, a weekday, a period, a week number or a caption. */

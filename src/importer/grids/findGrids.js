@@ -1,53 +1,60 @@
-import { isAxisCell, isDetailCaption, isMealCell, isNoteOrTitle } from './cellRoles';
+import { isAxisCell, isBlankCell, isDetailCaption, isNoteOrTitle } from './cellRoles';
 import { findHeaders } from './findHeaders';
 import { findSlots } from './findSlots';
+import { listCellsWithoutDate, listCellsWithoutPeriod } from './omittedCells';
 import { parseWeekday } from './parseDateText';
-import { buildRows, listCells, sliceRow, transposeCells } from './sheetCells';
+import { buildRows, listCells, listPeriodCells, sliceRow, transposeCells } from './sheetCells';
 
 /** Returns the rows between headers[headerIndex] and the next header that shares a column with it. */
 function listRowsBelow(rows, headers, headerIndex) {
-  const { rowIndex, labelColumns, dateCells } = headers[headerIndex];
+  const { rowIndex, labelColumn, dateCells } = headers[headerIndex];
   for (let index = headerIndex + 1; index < headers.length; index += 1) {
     const next = headers[index];
-    const sharesColumn =
-      next.labelColumns.left <= dateCells.at(-1).right && next.dateCells.at(-1).right >= labelColumns.left;
+    const sharesColumn = next.labelColumn <= dateCells.at(-1).right && next.dateCells.at(-1).right >= labelColumn;
     if (sharesColumn) return rows.slice(rowIndex + 1, next.rowIndex);
   }
   return rows.slice(rowIndex + 1);
 }
 
-/** A grid's body runs to its last slot, and on to the first blank row, note or title. */
-function listBodyRows(rowsBelow, slots) {
+/** A grid's body runs to its last slot, and on to the first blank row, note, title or period of another table. */
+function listBodyRows(rowsBelow, slots, labelColumns) {
+  const endsBody = (row) =>
+    row.cells.some((cell) => cell.top === row.top && isNoteOrTitle(cell)) ||
+    listPeriodCells(row, labelColumns).length > 0;
   let { bottom } = slots.at(-1);
   for (const row of rowsBelow) {
-    if (row.top === bottom + 1 && !row.cells.some((cell) => cell.top === row.top && isNoteOrTitle(cell))) bottom += 1;
+    if (row.top === bottom + 1 && !endsBody(row)) bottom += 1;
   }
   return rowsBelow.filter((row) => row.top <= bottom);
 }
 
-/** Returns the cells that start in one of `rows` and overlap `columns`. A cell that only names a meal is blank. */
+/** Returns the cells that start in one of `rows`, overlap `columns` and are not blank. */
 function listColumnCells(rows, columns) {
   const cells = [];
   for (const row of rows) {
     for (const cell of sliceRow(row, columns)) {
-      if (cell.top === row.top && !isMealCell(cell)) cells.push(cell);
+      if (cell.top === row.top && !isBlankCell(cell)) cells.push(cell);
     }
   }
   return cells;
 }
 
-function findPrintedWeekday(dateCell, adjacentRows) {
+function listPrintedWeekdays(dateCell, adjacentRows) {
   const weekdayIndexes = listColumnCells(adjacentRows, dateCell).map((cell) => parseWeekday(cell.searchText));
-  return weekdayIndexes.find((weekdayIndex) => weekdayIndex !== null) ?? null;
+  return [...new Set(weekdayIndexes.filter((weekdayIndex) => weekdayIndex !== null))];
 }
 
+/** Returns null for a date that is merged over several weekdays, which is a title. */
 function createDay(dateCell, { bodyRows, adjacentRows, slots }) {
+  const weekdayIndexes = listPrintedWeekdays(dateCell, adjacentRows);
+  if (weekdayIndexes.length > 1 && dateCell.right > dateCell.left) return null;
+
   const columnCells = listColumnCells(bodyRows, dateCell);
   const captions = columnCells.filter((cell) => cell.top < slots[0].top && isDetailCaption(cell));
   const isOutsideSlots = (cell) => cell.bottom < slots[0].top || cell.top > slots.at(-1).bottom;
   return {
     dateCell,
-    weekdayIndex: dateCell.date.weekdayIndex ?? findPrintedWeekday(dateCell, adjacentRows),
+    weekdayIndex: dateCell.date.weekdayIndex ?? weekdayIndexes[0] ?? null,
     detailColumns: captions.map((cell) => cell.left).filter((column) => column > dateCell.left),
     cells: columnCells.filter((cell) => cell.top !== captions[0]?.top && !(isOutsideSlots(cell) && isAxisCell(cell))),
   };
@@ -60,23 +67,10 @@ function listGrids(rows) {
     const slots = findSlots(rowsBelow, labelColumns);
     if (slots.length === 0) return [];
 
-    const bodyRows = listBodyRows(rowsBelow, slots);
+    const bodyRows = listBodyRows(rowsBelow, slots, labelColumns);
     const adjacentRows = [rows[rowIndex + 1], rows[rowIndex - 1]].filter((row) => row?.top < slots[0].top);
-    const days = dateCells.map((dateCell) => createDay(dateCell, { bodyRows, adjacentRows, slots }));
-    return [{ labelColumns, slots, days }];
-  });
-}
-
-/** Returns the text to the right of a period label that no grid holds. This covers a week whose header is unreadable. */
-function listCellsWithoutDate(rows, grids, datedCells) {
-  const labelColumns = new Set();
-  for (const grid of grids) {
-    for (let column = grid.labelColumns.left; column <= grid.labelColumns.right; column += 1) labelColumns.add(column);
-  }
-  return rows.flatMap(({ top, cells }) => {
-    const labelIndex = cells.findIndex((cell) => cell.label && labelColumns.has(cell.left));
-    if (labelIndex === -1) return [];
-    return cells.slice(labelIndex + 1).filter((cell) => cell.top === top && !datedCells.has(cell) && !isAxisCell(cell));
+    const days = dateCells.map((dateCell) => createDay(dateCell, { bodyRows, adjacentRows, slots })).filter(Boolean);
+    return days.length > 0 ? [{ labelColumns, slots, days }] : [];
   });
 }
 
@@ -89,13 +83,21 @@ function scanCells(cells) {
 
   // A lone date, such as the date of issue, can stand above a table whose columns have no dates.
   const isUndatedTable = days.length === grids.length && cellsWithoutDate.length >= Math.max(1, datedCells.size);
-  if (isUndatedTable) return { grids: [], dayCount: 0, cellsWithoutDate: [], otherCells: cells };
-  const otherCells = cells.filter((cell) => !cell.label && !datedCells.has(cell));
-  return { grids, dayCount: days.length, cellsWithoutDate, otherCells };
+  if (grids.length === 0 || isUndatedTable) {
+    return { grids: [], dayCount: 0, cellsWithoutDate: [], cellsWithoutPeriod: [], otherCells: cells };
+  }
+  return {
+    grids,
+    dayCount: days.length,
+    cellsWithoutDate,
+    cellsWithoutPeriod: listCellsWithoutPeriod(rows, days, datedCells),
+    otherCells: cells.filter((cell) => !cell.label && !datedCells.has(cell)),
+  };
 }
 
 /**
- * Returns `{ name, grids, dayCount, cellsWithoutDate, otherCells }` for `sheet`, in the orientation that has more days.
+ * Returns `{ name, grids, dayCount, cellsWithoutDate, cellsWithoutPeriod, otherCells }` for `sheet`, in the
+ * orientation that has more days.
  * A grid has `slots` (see `findSlots`) and `days`. A day is `{ dateCell, weekdayIndex, detailColumns, cells }`, where
  * `weekdayIndex` is the printed weekday or null. `otherCells` are titles, headers and notes.
  */

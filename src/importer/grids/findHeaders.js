@@ -1,4 +1,7 @@
-import { sliceRow } from './sheetCells';
+import { DAYS_PER_WEEK } from '../../timetable/dates';
+import { countDaysForward } from '../dates/monthDays';
+import { parseDayAfter } from './parseDateText';
+import { listPeriodCells, sliceRow } from './sheetCells';
 
 // A weekday row, a caption row and rows of notes can lie between the dates and the first period.
 const MAX_ROWS_TO_FIRST_PERIOD = 6;
@@ -6,11 +9,14 @@ const MAX_ROWS_TO_FIRST_PERIOD = 6;
 const MAX_LABEL_COLUMN_COUNT = 4;
 
 function listDateCells(row) {
-  return row.cells.filter((cell) => cell.date && cell.top === row.top);
-}
-
-function listPeriodCells(row, columns) {
-  return sliceRow(row, columns).filter((cell) => cell.label?.isMeal === false && cell.top === row.top);
+  const dateCells = [];
+  let previousDate = null;
+  for (const cell of row.cells) {
+    const date = cell.date ?? (previousDate && parseDayAfter(previousDate, cell.searchText));
+    if (date && cell.top === row.top) dateCells.push(cell.date ? cell : { ...cell, date });
+    previousDate = date;
+  }
+  return dateCells;
 }
 
 /** Returns the first row below rows[rowIndex] that has a period label within `columns`, or null. */
@@ -34,8 +40,9 @@ function listCandidates(rows, rowIndex) {
     const gap = { left: gapLeft, right: cell.left - 1 };
     const firstPeriodRow = gap.left <= gap.right ? findFirstPeriodRow(rows, rowIndex, gap, dateCells.length) : null;
     if (firstPeriodRow) {
-      const left = Math.max(gap.left, listPeriodCells(firstPeriodRow, gap).at(-1).left - MAX_LABEL_COLUMN_COUNT + 1);
-      candidates.push({ rowIndex, labelColumns: { left, right: gap.right }, firstPeriodRow, dateCells: [] });
+      const labelColumn = listPeriodCells(firstPeriodRow, gap).at(-1).left;
+      const labelColumns = { left: Math.max(gap.left, labelColumn - MAX_LABEL_COLUMN_COUNT + 1), right: gap.right };
+      candidates.push({ rowIndex, labelColumn, labelColumns, firstPeriodRow, dateCells: [] });
     }
     if (candidates.length === 0) continue;
     candidates.at(-1).dateCells.push(cell);
@@ -60,12 +67,31 @@ function isSessionList({ firstPeriodRow, dateCells }) {
   return dateCells.filter((cell) => listPeriodCells(firstPeriodRow, cell).length > 0).length > dateCells.length / 2;
 }
 
+/** Returns the fewest days from `date` to `nextDate` that a field order gives. */
+function measureStep(date, nextDate) {
+  const orders = Object.keys(date.readings).filter((order) => date.readings[order] && nextDate.readings[order]);
+  return Math.min(...orders.map((order) => countDaysForward(date.readings[order], nextDate.readings[order])));
+}
+
+/** False for a term's first and last dates, and for weekly dates over bare numbers, which are a rotation of groups. */
+function hasDayColumns({ labelColumns, firstPeriodRow, dateCells }) {
+  const hasBareNumbers = listPeriodCells(firstPeriodRow, labelColumns).every((cell) => cell.label.isBareNumber);
+  const maxStep = hasBareNumbers ? DAYS_PER_WEEK - 1 : DAYS_PER_WEEK;
+  // The date in between may be mistyped, so each date is compared with the next two.
+  const hasNearDate = (cell, index) =>
+    dateCells.slice(index + 1, index + 3).some((next) => measureStep(cell.date, next.date) <= maxStep);
+  return dateCells.length === 1 || dateCells.some(hasNearDate);
+}
+
 /**
- * Returns `{ rowIndex, labelColumns, dateCells }` for each row of dates that has period labels below it and to its
- * left, in reading order. `labelColumns` is the `{ left, right }` range that holds those labels.
+ * Returns `{ rowIndex, labelColumn, labelColumns, dateCells }` for each row of dates that has period labels below it
+ * and to its left, in reading order. `labelColumn` is the last column with a label for the first period, and
+ * `labelColumns` is the `{ left, right }` range in which any period can have one.
  */
 export function findHeaders(rows) {
   return rows.flatMap((row, rowIndex) =>
-    listCandidates(rows, rowIndex).filter((header) => !isSessionText(row, header) && !isSessionList(header)),
+    listCandidates(rows, rowIndex).filter(
+      (header) => hasDayColumns(header) && !isSessionText(row, header) && !isSessionList(header),
+    ),
   );
 }

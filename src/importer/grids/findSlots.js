@@ -61,46 +61,48 @@ function resolveStart(time, previous) {
   return time < EARLIEST_REGULAR_START || followsPrevious ? time + HALF_DAY_MINUTES : time;
 }
 
-function isNextNumber(label, lastPeriod) {
-  return label.period > lastPeriod && (!label.isBareNumber || label.period - lastPeriod <= MAX_BARE_NUMBER_STEP);
+function createSlot({ top, bottom, period, isBareNumber, times }, lastTimedSlot) {
+  const start = times.length > 0 ? resolveStart(times[0], lastTimedSlot) : null;
+  return { top, bottom, period, isBareNumber, start, end: findEndTime(start, times) };
 }
 
-/** Converts `labels` to slots, up to the label at which numbers and times start again: the grid ends there. */
+function repeatsLabel(slot, previous) {
+  return previous?.period === slot.period && previous.start === slot.start && previous.bottom + 1 === slot.top;
+}
+
+function hasNextNumber({ period, isBareNumber }, lastPeriod) {
+  return period > lastPeriod && (!isBareNumber || period - lastPeriod <= MAX_BARE_NUMBER_STEP);
+}
+
+/** False when both the number and the time of `slot` start again, or the only one of them that the grid uses. */
+function continuesGrid(slot, lastNumberedSlot, lastTimedSlot) {
+  if (lastTimedSlot && slot.start > lastTimedSlot.start) return true;
+  if (lastNumberedSlot) return slot.period === null || hasNextNumber(slot, lastNumberedSlot.period);
+  return slot.period !== null || !lastTimedSlot;
+}
+
 function listSlots(labels) {
   const slots = [];
-  let lastTimedSlot = null;
-  let lastPeriod = null;
   for (const label of labels) {
-    const start = label.times.length > 0 ? resolveStart(label.times[0], lastTimedSlot) : null;
-    const slot = {
-      top: label.top,
-      bottom: label.bottom,
-      period: label.period,
-      start,
-      end: findEndTime(start, label.times),
-    };
-    const previous = slots.at(-1);
-    if (previous?.period === slot.period && previous.start === start && previous.bottom + 1 === slot.top) {
-      previous.bottom = slot.bottom;
+    const lastTimedSlot = slots.findLast(({ start }) => start !== null);
+    const lastNumberedSlot = slots.findLast(({ period }) => period !== null);
+    const slot = createSlot(label, lastTimedSlot);
+    if (repeatsLabel(slot, slots.at(-1))) {
+      slots.at(-1).bottom = slot.bottom;
       continue;
     }
-
-    const isLater = start !== null && lastTimedSlot !== null && start > lastTimedSlot.start;
-    if (slot.period === null && lastPeriod === null && previous && !isLater) break;
-    if (slot.period !== null && lastPeriod !== null && !isNextNumber(label, lastPeriod)) {
-      if (!isLater) break;
-      slot.period = Math.max(slot.period, lastPeriod + 1);
-    }
+    if (!continuesGrid(slot, lastNumberedSlot, lastTimedSlot)) break;
+    // A number that does not grow with the time is mistyped, or starts again in the afternoon.
+    if (slot.period !== null && lastNumberedSlot) slot.period = Math.max(slot.period, lastNumberedSlot.period + 1);
     slots.push(slot);
-    if (start !== null) lastTimedSlot = slot;
-    lastPeriod = slot.period ?? lastPeriod;
   }
   return slots;
 }
 
 /**
- * Returns the labelled row ranges below a header as slots, `{ top, bottom, period, start, end }`. `start` and `end`
- * are null where the label has no such time, and `period` is null for an unnumbered slot among numbered ones.
+ * Returns the labelled row ranges below a header as slots, `{ top, bottom, period, isBareNumber, start, end }`.
+ * `start` and `end` are null where the label has no such time, and `period` is null for an unnumbered slot among
+ * numbered ones.
  */
 export function findSlots(rows, labelColumns) {
   const slots = listSlots(joinTimeRows(listLabels(rows, labelColumns)));

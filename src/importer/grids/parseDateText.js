@@ -17,8 +17,9 @@ const KOREAN_DATE = new RegExp(String.raw`^(?:'?(${YEAR}|\d\d) ?년 ?)?(\d\d?) ?
 const MONTH_NAME_DAY = new RegExp(String.raw`^([a-z]{3,9})[ ./-]*${ORDINAL_DAY}(?:[ ,/-]+(${YEAR}))?`);
 const DAY_MONTH_NAME = new RegExp(String.raw`^${ORDINAL_DAY}[ ./-]*([a-z]{3,9})(?:[ .,/-]+(${YEAR}|\d\d))?`);
 const NUMERIC_DATE = new RegExp(String.raw`^'?(\d\d?)${SEPARATOR}(\d\d?)(?:${SEPARATOR}(${YEAR}|\d\d?)|일$)?`);
-const DIGIT = /\d/;
-const PUNCTUATION_ONLY = /^[ .,*)\]]*$/;
+const DATE_START = new RegExp(String.raw`^(?:[\da-z([']|${WEEKDAY})`);
+const EMPTY_SUFFIX = /^(?:[ .,*)\]]*|[ t]0?0:00(?::00)?)$/;
+const DAY_WITHOUT_MONTH = /^(\d\d?) ?[일(]/;
 const NOTE_START = /^\.?[ ([]+[a-z가-힣]/;
 
 /** Returns `{ year, month, day }` with a null year for an undefined `yearText`, or null for an impossible date. */
@@ -74,7 +75,7 @@ export function parseWeekday(searchText) {
  * `hasNote` is true when other words follow the date.
  */
 export function parseDateText(searchText) {
-  if (searchText.length > MAX_TEXT_LENGTH || !DIGIT.test(searchText)) return null;
+  if (searchText.length > MAX_TEXT_LENGTH || !DATE_START.test(searchText)) return null;
   const prefix = extractLeadingWeekday(searchText);
   const dateText = prefix.remainder.startsWith('(') ? prefix.remainder.slice(1) : prefix.remainder;
   const format = DATE_FORMATS.find(({ pattern }) => pattern.test(dateText));
@@ -85,8 +86,17 @@ export function parseDateText(searchText) {
   if (!Object.values(readings).some(Boolean)) return null;
 
   const suffix = extractLeadingWeekday(dateText.slice(match[0].length));
-  const hasNote = !PUNCTUATION_ONLY.test(suffix.remainder);
+  const hasNote = !EMPTY_SUFFIX.test(suffix.remainder);
   const noteText = suffix.weekdayIndex === null ? suffix.remainder : ` ${suffix.remainder}`;
   if (hasNote && !NOTE_START.test(noteText)) return null;
   return { readings, weekdayIndex: prefix.weekdayIndex ?? suffix.weekdayIndex, hasNote };
+}
+
+/** Like `parseDateText`, for a day such as '10일' or '10(화)' that takes its month from the date to its left. */
+export function parseDayAfter(previousDate, searchText) {
+  const previous = previousDate.readings.monthFirst;
+  const match = DAY_WITHOUT_MONTH.exec(searchText);
+  if (!match || !previous) return null;
+  const month = Number(match[1]) < previous.day ? (previous.month % 12) + 1 : previous.month;
+  return parseDateText(`${month}월 ${searchText}`);
 }

@@ -6,11 +6,13 @@ const MAX_TEXT_LENGTH = 50;
 const MAX_PERIOD = 30;
 
 const DAY_PART = createAlternation(DAY_PARTS);
-const MEAL = createAlternation(MEALS);
+// A meal row often has letter spacing, as in '점 심' or 'L U N C H'.
+const MEAL = createAlternation(MEALS.map((meal) => [...meal.replaceAll(' ', '')].join(' ')));
 const PERIOD_WORD = createAlternation(PERIOD_WORDS);
 const PERIOD = String.raw`(?:제|${PERIOD_WORD})?(\d\d?)(?:st|nd|rd|th)?${PERIOD_WORD}?`;
 const LABEL = new RegExp(`^${DAY_PART}?(?:${PERIOD})?${DAY_PART}?(${MEAL})?$`);
-const PUNCTUATION = /[ ()[\]<>.,:/|~∼〜–—−-]/g;
+const LABEL_START = new RegExp(String.raw`^(?:[\d([<제]|${PERIOD_WORD}|${DAY_PART}|${MEAL})`);
+const PUNCTUATION = /[ ()[\]<>.,:/|~∼〜–—−-]|\bto\b/g;
 const BARE_NUMBER = /^\(?\d+[.)]?$/;
 const SEVERAL_NUMBERS = /\d\D+\d/;
 const RANGE_WITHOUT_COLONS = /\b(\d\d?)\.?([0-5]\d) ?[-~–] ?(\d\d?)\.?([0-5]\d)\b/;
@@ -22,7 +24,7 @@ const PERIOD_RANGE = /^(\d\d?) ?[-~–,] ?\d\d?(?= ?교시)/;
  * a meal, or several of these; else null. `period` is null in a label with no number.
  */
 export function parsePeriodLabel(searchText) {
-  if (searchText.length > MAX_TEXT_LENGTH) return null;
+  if (searchText.length > MAX_TEXT_LENGTH || !LABEL_START.test(searchText)) return null;
   const { times, remainder } = extractTimes(
     searchText
       .replace(RANGE_WITHOUT_COLONS, '$1:$2-$3:$4')

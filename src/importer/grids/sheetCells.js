@@ -89,3 +89,8 @@ export function sliceRow({ cells }, { left, right }) {
   while (endIndex < cells.length && cells[endIndex].left <= right) endIndex += 1;
   return cells.slice(startIndex, endIndex);
 }
+
+/** Returns the period numbers and times that start in `row`, within `columns`. */
+export function listPeriodCells(row, columns) {
+  return sliceRow(row, columns).filter((cell) => cell.label?.isMeal === false && cell.top === row.top);
+}
