@@ -43,11 +43,7 @@ async function writeImages() {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const [imagePath, sheetJson] of Object.entries(sheetsByPath)) {
-      await captureSheet(
-        await browser.newPage({ deviceScaleFactor: 2 }),
-        sheetJson,
-        path.join(PROJECT_DIRECTORY, imagePath),
-      );
+      await captureSheet(await browser.newPage(), sheetJson, path.join(PROJECT_DIRECTORY, imagePath));
       console.log(`Wrote ${imagePath}`);
     }
   } finally {

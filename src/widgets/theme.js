@@ -41,11 +41,11 @@ export const FONT_SIZES = {
   l: { title: 16, row: 15, caption: 13, cell: 10.5 },
 };
 
-export const TODAY_LIST = { rowGap: 4, maxRowHeight: 34, rowRadius: 9 };
-export const WEEK_CELL = { gap: 1.5, radius: 5, topLineHeight: 2 };
+export const TODAY_LIST = { rowGap: 4, maxRowHeight: 36, rowRadius: 9 };
+export const WEEK_CELL = { gap: 2, radius: 5, topLineHeight: 2, narrowFontSize: 7.5 };
 
 /** The Week view model measures both axes of the grid from 0 to GRID_UNITS. */
 export const GRID_UNITS = 1000;
 
 /** Alpha channels that are appended to a session's '#RRGGBB' text color. */
-export const DECORATION_ALPHAS = { hatch: '33', dots: '40', dashed: '59' };
+export const DECORATION_ALPHAS = { hatch: '33', dots: '4D', dashed: '59' };

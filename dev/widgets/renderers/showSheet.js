@@ -4,9 +4,10 @@ import { findDefects } from './findDefects';
 import { renderAndroidTree } from './renderAndroidTree';
 import { renderIosTree } from './renderIosTree';
 
+const PIXEL_RATIO = 2;
 const RENDERERS = { android: renderAndroidTree, ios: renderIosTree };
-const ROW_STYLE = { display: 'flex', alignItems: 'flex-start', gap: '16px' };
-const COLUMN_STYLE = { ...ROW_STYLE, flexDirection: 'column' };
+const ROW_STYLE = { display: 'flex', alignItems: 'flex-start', gap: '22px' };
+const COLUMN_STYLE = { ...ROW_STYLE, flexDirection: 'column', alignSelf: 'stretch', justifyContent: 'space-between' };
 const CAPTION_STYLE = { marginBottom: '5px', color: '#FFFFFF', font: `11px "${FONTS.semibold}"` };
 
 /**
@@ -34,7 +35,11 @@ export function showSheet({ content, style, userTexts }) {
   const sheetElement = createElement({ width: 'max-content', ...style }, [renderContent(content, true)]);
   sheetElement.id = 'sheet';
   document.body.replaceChildren(sheetElement);
-  return figures.flatMap(({ caption, element }) =>
+  const defects = figures.flatMap(({ caption, element }) =>
     findDefects(element, userTexts).map((defect) => `${caption}, ${defect}`),
   );
+
+  // Unlike an emulated device scale factor, zoom snaps box edges to image pixels instead of CSS pixels.
+  sheetElement.style.zoom = PIXEL_RATIO;
+  return defects;
 }

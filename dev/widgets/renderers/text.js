@@ -3,6 +3,7 @@ import { createBox, moveBox } from './elements';
 
 const SOFT_HYPHEN = '\u00AD';
 const WIDTH_TOLERANCE = 0.01;
+const INK_PRECISION = 10;
 
 let canvasContext = null;
 
@@ -67,7 +68,10 @@ export function layoutText(text, { font, maxWidth, maxLines, breakPattern }) {
 function paintLine(line, font) {
   const height = font.ascent + font.descent;
   const metrics = measureLine(line, font);
-  const inkHeight = metrics.actualBoundingBoxAscent + metrics.actualBoundingBoxDescent;
+  // The canvas rounds glyph bounds to whole pixels, so they are measured at a multiple of the font size.
+  const bounds = measureLine(line, { ...font, size: font.size * INK_PRECISION });
+  const inkAscent = bounds.actualBoundingBoxAscent / INK_PRECISION;
+  const inkHeight = inkAscent + bounds.actualBoundingBoxDescent / INK_PRECISION;
   const ink = createBox({ width: metrics.width, height: inkHeight });
   ink.dataset.ink = line;
 
@@ -84,10 +88,7 @@ function paintLine(line, font) {
   glyphs.setAttribute('y', font.ascent);
   glyphs.textContent = line;
   svg.append(glyphs);
-  return createBox({ width: metrics.width, height }, {}, [
-    svg,
-    moveBox(ink, 0, font.ascent - metrics.actualBoundingBoxAscent),
-  ]);
+  return createBox({ width: metrics.width, height }, {}, [svg, moveBox(ink, 0, font.ascent - inkAscent)]);
 }
 
 /** Paints a result of `layoutText`. `alignment` is 0 for leading and 0.5 for centered lines. */

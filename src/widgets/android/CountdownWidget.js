@@ -7,21 +7,23 @@ import { fitFontSize, LINE_HEIGHT_EMS, wrapText } from './textLayout';
 import { WidgetRoot } from './WidgetRoot';
 
 const DESIGN_SIZE = { width: 158, height: 158 };
-const MIN_COUNTDOWN_SIZE = 28;
+const MAX_PADDING = 18;
+const THREE_LINE_MIN_HEIGHT = 200;
 const MAX_COUNTDOWN_SIZE = 58;
 const SERIF_CHARACTER_EMS = 0.6;
 const TEXT_GAP = 2;
 
 function getMetrics(size, textSize) {
   const scale = getScale(size, DESIGN_SIZE);
-  const padding = Math.min(18, size.width / 10, size.height / 10);
+  const shortSide = Math.min(size.width, size.height);
+  const padding = Math.min(MAX_PADDING, shortSide / 10);
   return {
     scale,
     padding,
     width: size.width - 2 * padding,
     height: size.height - 2 * padding,
-    titleSize: FONT_SIZES[textSize].title * scale,
-    captionSize: FONT_SIZES[textSize].caption * scale,
+    titleSize: Math.min(FONT_SIZES[textSize].title * scale, shortSide / 9),
+    captionSize: Math.min(FONT_SIZES[textSize].caption * scale, shortSide / 10.5),
   };
 }
 
@@ -54,8 +56,8 @@ export function CountdownWidget({ viewModel, size, scheme }) {
   // The title takes up to half of the height between the captions, and the countdown takes the remainder.
   const sharedHeight = height - 2 * (captionSize * LINE_HEIGHT_EMS + TEXT_GAP);
   const titleLineHeight = titleSize * LINE_HEIGHT_EMS;
-  const maxTitleHeight = Math.min(sharedHeight / 2, sharedHeight - MIN_COUNTDOWN_SIZE);
-  const maxLines = Math.max(1, Math.floor(maxTitleHeight / titleLineHeight));
+  const fittingLineCount = Math.max(1, Math.floor(sharedHeight / 2 / titleLineHeight));
+  const maxLines = Math.min(fittingLineCount, size.height < THREE_LINE_MIN_HEIGHT ? 2 : 3);
   const titleLines = wrapText(exam.title, { fontSize: titleSize, width, maxLines });
   const countdownSize = Math.min(
     MAX_COUNTDOWN_SIZE * scale,

@@ -12,16 +12,17 @@ const DESIGN_SIZE = { width: 338, height: 158 };
 const SUMMARY_WIDTH = 84;
 const COLUMN_GAP = 8;
 const DAY_FONT_SIZE = 42;
-const TWO_LINE_EXAM_MIN_HEIGHT = 132;
+const MIN_EXAM_GAP = 5;
+const TWO_LINE_EXAM_MIN_HEIGHT = 126;
 const MAX_NOTE_RATIO = 0.27;
 
 function getPadding(size) {
   return Math.min(14, size.height / 11);
 }
 
-/** Returns the `listHeight` option of the Today view model for a widget of `size`. */
+/** Returns the `listHeight` option of the Today view model for a widget of `size`, in unscaled dp. */
 export function getListHeight(size) {
-  return size.height - 2 * getPadding(size);
+  return (size.height - 2 * getPadding(size)) / getScale(size, DESIGN_SIZE);
 }
 
 function DaySummary({ viewModel, colors, width, height, scale }) {
@@ -31,7 +32,7 @@ function DaySummary({ viewModel, colors, width, height, scale }) {
   const countdownSize = (FONT_SIZES[textSize].title + 2) * scale;
   const examLineCount = height >= TWO_LINE_EXAM_MIN_HEIGHT * scale ? 2 : 1;
   const textHeight = (2 * captionSize + examLineCount * detailSize + countdownSize) * LINE_HEIGHT_EMS;
-  const daySize = Math.max(countdownSize, Math.min(DAY_FONT_SIZE * scale, height - textHeight));
+  const daySize = Math.max(countdownSize, Math.min(DAY_FONT_SIZE * scale, height - textHeight - MIN_EXAM_GAP));
   return (
     <FlexWidget style={{ width, height, marginRight: COLUMN_GAP }}>
       <StyledText text={weekday} size={captionSize} color={colors.textSecondary} font="semibold" />
@@ -77,10 +78,10 @@ function SessionRow({ row, size, scheme, textSize, scale }) {
   );
 }
 
-function SessionList({ viewModel, scheme, width, height, scale }) {
+function SessionList({ viewModel, scheme, width, listHeight, scale }) {
   const { heading, rows, footer, textSize } = viewModel;
-  const rowAreaHeight = getRowAreaHeight(height, textSize, [heading, footer].filter(Boolean).length);
-  const rowHeight = Math.min(TODAY_LIST.maxRowHeight * scale, rowAreaHeight / rows.length - TODAY_LIST.rowGap);
+  const rowAreaHeight = getRowAreaHeight(listHeight, textSize, [heading, footer].filter(Boolean).length);
+  const rowHeight = Math.min(TODAY_LIST.maxRowHeight, rowAreaHeight / rows.length - TODAY_LIST.rowGap) * scale;
   const renderCaption = (text) => (
     <StyledText
       text={text}
@@ -91,7 +92,7 @@ function SessionList({ viewModel, scheme, width, height, scale }) {
     />
   );
   return (
-    <FlexWidget style={{ width, flexGap: TODAY_LIST.rowGap }}>
+    <FlexWidget style={{ width, flexGap: TODAY_LIST.rowGap * scale }}>
       {heading && renderCaption(heading)}
       {rows.map((row, index) => (
         <SessionRow
@@ -114,7 +115,7 @@ export function TodayWidget({ viewModel, size, scheme }) {
   const colors = PALETTES[scheme].surface;
   const scale = getScale(size, DESIGN_SIZE);
   const padding = getPadding(size);
-  const height = getListHeight(size);
+  const height = size.height - 2 * padding;
   const summaryWidth = SUMMARY_WIDTH * scale;
   const listWidth = size.width - 2 * padding - summaryWidth - COLUMN_GAP;
   return (
@@ -125,7 +126,13 @@ export function TodayWidget({ viewModel, size, scheme }) {
       style={{ flexDirection: 'row', padding }}
     >
       <DaySummary viewModel={viewModel} colors={colors} width={summaryWidth} height={height} scale={scale} />
-      <SessionList viewModel={viewModel} scheme={scheme} width={listWidth} height={height} scale={scale} />
+      <SessionList
+        viewModel={viewModel}
+        scheme={scheme}
+        width={listWidth}
+        listHeight={getListHeight(size)}
+        scale={scale}
+      />
     </WidgetRoot>
   );
 }

@@ -21,7 +21,7 @@ function PeriodRow({ period, size, palette }) {
       <FlexWidget
         style={{
           width: 'match_parent',
-          height: 0.5,
+          height: 1,
           marginLeft: 2,
           marginBottom: Math.min(3, length / 8),
           backgroundColor: palette.gridLine,
@@ -39,16 +39,17 @@ function PeriodRow({ period, size, palette }) {
 }
 
 function SessionCell({ cell, sessionStyle, gridSize, scheme, maxFontSize }) {
-  const { gap, radius, topLineHeight } = WEEK_CELL;
+  const { gap, radius, topLineHeight, narrowFontSize } = WEEK_CELL;
   const column = scaleTrack(cell.left, cell.right, gridSize.width - PERIOD_LABEL_WIDTH);
   const row = scaleTrack(cell.top, cell.bottom, gridSize.height);
   const size = { width: column.length - gap, height: row.length - gap };
   const position = { marginLeft: PERIOD_LABEL_WIDTH + column.offset + gap / 2, marginTop: row.offset + gap / 2 };
 
-  const paddingLeft = size.width < NARROW_CELL_WIDTH ? 1.5 : 3;
+  const isNarrow = size.width < NARROW_CELL_WIDTH;
+  const paddingLeft = isNarrow ? 1.5 : 3;
   const paddingTop = size.height < SHORT_CELL_HEIGHT ? topLineHeight : 3.5;
   const textHeight = size.height - paddingTop;
-  const fontSize = Math.min(maxFontSize, textHeight / LINE_HEIGHT_EMS);
+  const fontSize = Math.min(isNarrow ? narrowFontSize : maxFontSize, textHeight / LINE_HEIGHT_EMS);
   const maxLines = Math.max(1, Math.floor(textHeight / (fontSize * LINE_HEIGHT_EMS)));
 
   return (
@@ -63,7 +64,7 @@ function SessionCell({ cell, sessionStyle, gridSize, scheme, maxFontSize }) {
       <FlexWidget style={{ ...size, paddingLeft, paddingTop }}>
         <WrappedText
           text={cell.title}
-          width={size.width - paddingLeft - 0.5}
+          width={size.width - paddingLeft - 1}
           size={fontSize}
           color={sessionStyle[scheme].text}
           font="semibold"

@@ -1,6 +1,6 @@
 import { FlexWidget, OverlapWidget } from 'react-native-android-widget';
 import { FONT_SIZES, PALETTES } from '../theme';
-import { MessageWidget } from './MessageWidget';
+import { MessageWidget, Notice } from './MessageWidget';
 import { getScale } from './sizes';
 import { StyledText } from './StyledText';
 import { PERIOD_LABEL_WIDTH, scaleTrack, WeekGrid } from './WeekGrid';
@@ -79,7 +79,8 @@ function DayNumber({ day, isToday, palette, fontSize }) {
 
 function DayRow({ days, size, palette, maxFontSize }) {
   const columns = days.map(({ left, right }) => scaleTrack(left, right, size.width - PERIOD_LABEL_WIDTH));
-  const fontSize = Math.min(maxFontSize, columns[0].length / DAY_HEADER_EMS);
+  const twoLabelColumns = columns.filter((_, index) => days[index].weekday && days[index].day);
+  const fontSize = Math.min(maxFontSize, ...twoLabelColumns.map((column) => column.length / DAY_HEADER_EMS));
   return (
     <OverlapWidget style={size}>
       {days.map(({ weekday, day, isToday }, index) => (
@@ -122,9 +123,7 @@ export function WeekWidget({ viewModel, size, scheme }) {
         maxFontSize={(fontSizes.caption - 2) * scale}
       />
       {emptyLabel ? (
-        <FlexWidget style={{ ...CENTERED_ROW, ...gridSize }}>
-          <StyledText text={emptyLabel} size={fontSizes.title} color={palette.surface.textSecondary} font="semibold" />
-        </FlexWidget>
+        <Notice text={emptyLabel} textSize={textSize} size={gridSize} scheme={scheme} />
       ) : (
         <WeekGrid grid={grid} size={gridSize} scheme={scheme} fontSize={fontSizes.cell * scale} />
       )}

@@ -10,6 +10,7 @@ export function TodayWidget(viewModel, parts) {
   const SUMMARY_WIDTH = 84;
   const MAX_ROW_WIDTH = 270;
   const TIME_EMS = 2.8;
+  const MIN_NOTE_EMS = 3.7;
   const { rowGap, maxRowHeight, rowRadius } = theme.todayList;
   const colors = palette.surface;
   const detailSize = fontSizes.caption - 1;
@@ -48,7 +49,7 @@ export function TodayWidget(viewModel, parts) {
     return (
       <ZStack modifiers={[frame({ maxHeight: maxRowHeight })]}>
         <SessionBox style={row.style} radius={rowRadius} maxSize={maxSize} isRunning={row.isRunning}>
-          <HStack spacing={6} modifiers={[padding({ horizontal: 8 }), fillParent('center')]}>
+          <HStack spacing={6} modifiers={[padding({ horizontal: 8 }), fillParent('leading')]}>
             <StyledText
               text={row.time}
               size={detailSize}
@@ -60,7 +61,7 @@ export function TodayWidget(viewModel, parts) {
               size={fontSizes.row}
               color={color}
               weight="semibold"
-              modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' })]}
+              modifiers={[layoutPriority(1)]}
             />
             {row.note && (
               <StyledText
@@ -68,6 +69,7 @@ export function TodayWidget(viewModel, parts) {
                 size={detailSize - 1}
                 color={color}
                 weight={row.isRunning ? 'bold' : 'regular'}
+                modifiers={[frame({ minWidth: detailSize * MIN_NOTE_EMS, maxWidth: Infinity, alignment: 'trailing' })]}
               />
             )}
           </HStack>

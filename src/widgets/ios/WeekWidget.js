@@ -12,8 +12,8 @@ import {
 
 export function WeekWidget(viewModel, parts) {
   'widget';
-  const { theme, palette, fontSizes, fillParent, getSessionColors } = parts;
-  const { WidgetRoot, StyledText, MessageWidget, SessionBox } = parts;
+  const { theme, isTinted, palette, fontSizes, fillParent, getSessionColors } = parts;
+  const { WidgetRoot, StyledText, Notice, MessageWidget, SessionBox } = parts;
   const { grid, exam } = viewModel;
   if (!grid) return <MessageWidget />;
 
@@ -23,6 +23,8 @@ export function WeekWidget(viewModel, parts) {
   const GRID = { left: 58, right: 970, top: 180, bottom: 968 };
   const PERIOD_LABEL_LEFT = 14;
   const MAX_GRID_SIDE = 350;
+  const NARROW_CELL_WIDTH = 40;
+  const SHORT_CELL_HEIGHT = 36;
   const MAX_TITLE_LINES = 8;
   const colors = palette.surface;
   const labelSize = fontSizes.caption - 2;
@@ -126,7 +128,7 @@ export function WeekWidget(viewModel, parts) {
         bottom={getWidgetY(period.bottom)}
       >
         <VStack alignment="leading" spacing={3} modifiers={[fillParent('top')]}>
-          <Rectangle modifiers={[foregroundStyle(palette.gridLine), frame({ height: 0.5 }), padding({ leading: 3 })]} />
+          <Rectangle modifiers={[foregroundStyle(palette.gridLine), frame({ height: 1 }), padding({ leading: 3 })]} />
           <StyledText
             text={period.label}
             size={8.5}
@@ -140,17 +142,15 @@ export function WeekWidget(viewModel, parts) {
   }
 
   function SessionCell({ cell }) {
-    const { gap, radius, topLineHeight } = theme.weekCell;
+    const { gap, radius, topLineHeight, narrowFontSize } = theme.weekCell;
     const style = grid.styles[cell.styleIndex];
     const maxSize = {
       width: ((cell.right - cell.left) / theme.gridUnits) * MAX_GRID_SIDE,
       height: ((cell.bottom - cell.top) / theme.gridUnits) * MAX_GRID_SIDE,
     };
-    const titlePadding = padding({
-      leading: maxSize.width < 40 ? 1.5 : 3,
-      trailing: 1,
-      top: maxSize.height < 36 ? topLineHeight : 3.5,
-    });
+    const isNarrow = maxSize.width < NARROW_CELL_WIDTH;
+    const isShort = maxSize.height < SHORT_CELL_HEIGHT;
+    const titlePadding = padding({ leading: isNarrow ? 1.5 : 3, trailing: 1, top: isShort ? topLineHeight : 3.5 });
     return (
       <Region
         left={getWidgetX(cell.left)}
@@ -160,13 +160,13 @@ export function WeekWidget(viewModel, parts) {
       >
         <ZStack modifiers={[padding({ all: gap / 2 })]}>
           <SessionBox style={style} radius={radius} maxSize={maxSize}>
-            {style.topLine && (
+            {style.topLine && !isTinted && (
               <Rectangle modifiers={[foregroundStyle(style.topLine), frame({ height: topLineHeight })]} />
             )}
             <ZStack modifiers={[titlePadding, fillParent('topLeading')]}>
               <StyledText
                 text={cell.title}
-                size={fontSizes.cell}
+                size={isNarrow ? narrowFontSize : fontSizes.cell}
                 color={getSessionColors(style).text}
                 weight="semibold"
                 maxLines={MAX_TITLE_LINES}
@@ -181,7 +181,7 @@ export function WeekWidget(viewModel, parts) {
   function EmptyLabel() {
     return (
       <Region left={0} right={WIDGET_UNITS} top={GRID.top} bottom={GRID.bottom}>
-        <StyledText text={viewModel.emptyLabel} size={fontSizes.title} color={colors.textSecondary} weight="semibold" />
+        <Notice text={viewModel.emptyLabel} />
       </Region>
     );
   }

@@ -47,7 +47,7 @@ export function createBaseParts(viewModel, environment, theme) {
   /** The negative padding removes the leading of the serif font. */
   function LargeNumber({ text, size, color }) {
     return (
-      <ZStack modifiers={[padding({ vertical: -size * 0.1 })]}>
+      <ZStack modifiers={[padding({ top: -size * 0.05, bottom: -size * 0.13 })]}>
         <StyledText text={text} size={size} color={color} weight="semibold" design="serif" minScale={0.5} />
       </ZStack>
     );

@@ -37,32 +37,38 @@ export function createMessageParts(viewModel, { theme, palette, fontSizes, Widge
     );
   }
 
-  /** The whole Today or Week widget when it has no sessions to draw. */
+  /** The app icon above one sentence. */
+  function Notice({ text }) {
+    const iconModifiers = [
+      frame({ width: 54, height: 54 }),
+      background(palette.inverse.background),
+      clipShape('roundedRectangle', 13),
+    ];
+    return (
+      <VStack spacing={12} modifiers={[padding({ horizontal: 16 })]}>
+        <ZStack modifiers={iconModifiers}>
+          <Logo />
+        </ZStack>
+        <StyledText
+          text={text}
+          size={fontSizes.title}
+          color={palette.surface.text}
+          weight="semibold"
+          maxLines={2}
+          modifiers={[multilineTextAlignment('center')]}
+        />
+      </VStack>
+    );
+  }
+
+  /** The whole Today or Week widget when it has no day or week to draw. */
   function MessageWidget() {
     return (
       <WidgetRoot tone="surface">
-        <VStack spacing={12} modifiers={[padding({ horizontal: 16 })]}>
-          <ZStack
-            modifiers={[
-              frame({ width: 54, height: 54 }),
-              background(palette.inverse.background),
-              clipShape('roundedRectangle', 13),
-            ]}
-          >
-            <Logo />
-          </ZStack>
-          <StyledText
-            text={viewModel.message}
-            size={fontSizes.title}
-            color={palette.surface.text}
-            weight="semibold"
-            maxLines={2}
-            modifiers={[multilineTextAlignment('center')]}
-          />
-        </VStack>
+        <Notice text={viewModel.message} />
       </WidgetRoot>
     );
   }
 
-  return { Logo, MessageWidget };
+  return { Logo, Notice, MessageWidget };
 }

@@ -16,13 +16,13 @@ export function createSessionParts({ theme, isTinted, scheme, palette, fillParen
   function getSessionColors(style) {
     if (!isTinted) return style[scheme];
     const tone = style.outline === 'exam' ? palette.examDay : palette.surface;
-    return { fill: tone.background, text: tone.text };
+    return { fill: style.outline === 'dashed' ? palette.gridLine : tone.background, text: tone.text };
   }
 
   /** The library has no path view, so the stripes are a gradient along the diagonal of a square. */
   function Hatch({ color, maxSize }) {
     const side = Math.max(maxSize.width, maxSize.height);
-    const stripe = [`${color}00`, `${color}00`, `${color}${theme.decorationAlphas.hatch}`, `${color}00`];
+    const stripe = ['00', '00', theme.decorationAlphas.hatch, '00', '00', '00'].map((alpha) => color + alpha);
     const stripeCount = Math.round((side * Math.SQRT2) / PATTERN_PITCH);
     const colors = Array.from({ length: stripeCount }, () => stripe).flat();
     const gradient = { type: 'linearGradient', colors, startPoint: { x: 0, y: 0 }, endPoint: { x: 1, y: 1 } };
@@ -37,7 +37,8 @@ export function createSessionParts({ theme, isTinted, scheme, palette, fillParen
     return (
       <StyledText
         text={text}
-        size={5.5}
+        size={6}
+        weight="bold"
         color={`${color}${theme.decorationAlphas.dots}`}
         maxLines={lineCount}
         modifiers={[kerning(4), fixedSize()]}

@@ -1,15 +1,25 @@
 import { hyphenateText } from '../../i18n/hyphenateText';
+import { memoize } from '../../importer/memoize';
 import { FONT_SIZES, GRID_UNITS } from '../theme';
 
 const MIN_GRID_WIDTH = 266;
 const CELL_INSET = 6;
 const AVERAGE_LETTER_EMS = 0.56;
-const EXAM_TITLE_MIN_WORD_LENGTH = 13;
+const EXAM_TITLE_LETTERS_PER_LINE = 12;
+const LATIN_WORD_PATTERN = /[A-Za-z]{4,}/g;
+const SHORT_FIRST_SYLLABLE_PATTERN = /^(\w{1,2})\u00AD(?=\w+\u00AD)/;
+
+/** Omits an early soft hyphen, because SwiftUI uses any that fits, even when the word would fit on the next line. */
+const hyphenateWord = memoize((word) => hyphenateText(word, 1).replace(SHORT_FIRST_SYLLABLE_PATTERN, '$1'));
+
+function hyphenateTitle(title, lettersPerLine) {
+  return title.replace(LATIN_WORD_PATTERN, (word) => (word.length > lettersPerLine ? hyphenateWord(word) : word));
+}
 
 function hyphenateCell(cell, textSize) {
   const textWidth = ((cell.right - cell.left) / GRID_UNITS) * MIN_GRID_WIDTH - CELL_INSET;
-  const lettersPerLine = Math.floor(textWidth / (FONT_SIZES[textSize].cell * AVERAGE_LETTER_EMS));
-  return { ...cell, title: hyphenateText(cell.title, Math.max(lettersPerLine, 1) + 1) };
+  const title = hyphenateTitle(cell.title, textWidth / (FONT_SIZES[textSize].cell * AVERAGE_LETTER_EMS));
+  return title === cell.title ? cell : { ...cell, title };
 }
 
 /** Adds soft hyphens to the words that can be wider than their line, which SwiftUI otherwise breaks at any letter. */
@@ -17,7 +27,7 @@ export function hyphenateViewModel(viewModel) {
   const { exam, grid, textSize } = viewModel;
   return {
     ...viewModel,
-    exam: exam && { ...exam, title: hyphenateText(exam.title, EXAM_TITLE_MIN_WORD_LENGTH) },
+    exam: exam && { ...exam, title: hyphenateTitle(exam.title, EXAM_TITLE_LETTERS_PER_LINE) },
     grid: grid && { ...grid, cells: grid.cells.map((cell) => hyphenateCell(cell, textSize)) },
   };
 }

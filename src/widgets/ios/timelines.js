@@ -26,9 +26,9 @@ function listDays(now) {
   });
 }
 
-/** The JSON round trip removes undefined properties, because UserDefaults accepts only property list values. */
+/** `viewModel` must not contain null, on which UserDefaults raises an exception. Undefined properties are dropped. */
 function createEntry(instant, viewModel) {
-  return { date: instant, props: JSON.parse(JSON.stringify(hyphenateViewModel(viewModel))) };
+  return { date: instant, props: hyphenateViewModel(viewModel) };
 }
 
 function buildCountdownEntries(context, days) {
@@ -39,9 +39,9 @@ function buildCountdownEntries(context, days) {
 function listSessionBoundaries({ sessions }, { date, start }) {
   const times = sliceSessions(sessions, date, date).flatMap((session) => [session.startTime, session.endTime]);
   return [...new Set(times)]
-    .sort()
     .map((time) => createLocalInstant(date, time))
-    .filter((instant) => instant > start);
+    .filter((instant) => instant > start && getLocalDate(instant) === date)
+    .sort((left, right) => left - right);
 }
 
 /** A day has entries for all of its session boundaries or for none, so "Now" never outlasts its session. */

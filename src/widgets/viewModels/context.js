@@ -1,17 +1,11 @@
 import { createTranslator } from '../../i18n/createTranslator';
+import { memoize } from '../../importer/memoize';
 import { getSessionStyle } from '../../theme/sessionStyle';
+import { createLocalInstant } from '../../timetable/dates';
 import { findProfessorColor } from '../../timetable/professors';
 import { listWeeks } from '../../timetable/weeks';
-
-/** Caches the results of `compute` by the JSON of its arguments. */
-function memoize(compute) {
-  const resultsByKey = new Map();
-  return (...parameters) => {
-    const key = JSON.stringify(parameters);
-    if (!resultsByKey.has(key)) resultsByKey.set(key, compute(...parameters));
-    return resultsByKey.get(key);
-  };
-}
+import { buildWidgetSnapshot } from '../snapshot';
+import { buildWeekGrid } from './weekGrid';
 
 /** Holds both schemes, because the system switches a widget's scheme without the app. */
 function buildStyle(kind, professorColor) {
@@ -30,13 +24,19 @@ function buildStyle(kind, professorColor) {
 /** Returns the input of the view model functions. Its caches are shared by all entries of the iOS timelines. */
 export function createWidgetContext({ timetable, professorColors, settings, language }) {
   const { getText, formatDate } = createTranslator(language);
-  const getCachedStyle = memoize(buildStyle);
+  const getTextByJson = memoize((json) => getText(...JSON.parse(json)));
+  const getDateFormatter = memoize((formatName) => memoize((date) => formatDate(date, formatName)));
+  const getProfessorColor = memoize((professor) => findProfessorColor(professorColors, professor));
+  const getStyleBuilder = memoize((kind) => memoize((professorColor) => buildStyle(kind, professorColor)));
+  const getStyle = (session) => getStyleBuilder(session.kind)(getProfessorColor(session.professor));
   return {
     timetable,
     settings,
     weeks: listWeeks(timetable),
-    getText: memoize(getText),
-    formatDate: memoize(formatDate),
-    getStyle: (session) => getCachedStyle(session.kind, findProfessorColor(professorColors, session.professor)),
+    getText: (key, values = {}) => getTextByJson(JSON.stringify([key, values])),
+    formatDate: (date, formatName) => getDateFormatter(formatName)(date),
+    getStyle,
+    getSnapshot: memoize((date) => buildWidgetSnapshot(timetable, createLocalInstant(date))),
+    getWeekGrid: memoize((week) => buildWeekGrid(week, getStyle)),
   };
 }

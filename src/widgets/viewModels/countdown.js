@@ -1,5 +1,5 @@
 import { EXAMS_URL } from '../../navigation/links';
-import { buildWidgetSnapshot } from '../snapshot';
+import { getLocalDate } from '../../timetable/dates';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
 import { joinParts } from './text';
@@ -23,8 +23,8 @@ function buildUpcomingLabels({ getText, formatDate }, sameDayExams) {
 }
 
 export function buildCountdownViewModel(context, instant) {
-  const { timetable, settings } = context;
-  const { nextExam } = buildWidgetSnapshot(timetable, instant);
+  const { timetable, settings, getSnapshot } = context;
+  const { nextExam } = getSnapshot(getLocalDate(instant));
   if (!nextExam) {
     return buildMessageViewModel(context, timetable.exams.length > 0 ? 'noExamsLeft' : 'noExams', EXAMS_URL);
   }

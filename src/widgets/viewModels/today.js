@@ -1,7 +1,7 @@
 import { createWeekUrl } from '../../navigation/links';
 import { addDays, getDayOfMonth, getLocalDate, getLocalTime } from '../../timetable/dates';
 import { countClasses } from '../../timetable/sessions';
-import { buildWidgetSnapshot, sliceSessions } from '../snapshot';
+import { sliceSessions } from '../snapshot';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
 import { joinParts, truncateText } from './text';
@@ -43,7 +43,9 @@ function formatFooter({ getText }, listedSessions, hiddenSessions) {
 
 function buildRow({ settings, getText, getStyle }, session, isRunning) {
   const row = { time: session.startTime, title: truncateText(session.title), style: getStyle(session) };
-  if (isRunning) return { ...row, note: getText('widgets.today.now'), isRunning };
+  if (isRunning) {
+    return { ...row, note: getText(isExam(session) ? 'widgets.today.examNow' : 'widgets.today.now'), isRunning };
+  }
   return settings.showProfessor && session.professor ? { ...row, note: truncateText(session.professor) } : row;
 }
 
@@ -52,10 +54,10 @@ function buildRow({ settings, getText, getStyle }, session, isRunning) {
  * widget is redrawn at each session's start and end.
  */
 export function buildTodayViewModel(context, instant, { listHeight, marksRunning }) {
-  const { timetable, settings, formatDate } = context;
-  const { today: todaySessions, nextExam } = buildWidgetSnapshot(timetable, instant);
+  const { settings, formatDate, getSnapshot } = context;
   const today = getLocalDate(instant);
   const time = getLocalTime(instant);
+  const { today: todaySessions, nextExam } = getSnapshot(today);
 
   const unfinishedSessions = todaySessions.filter((session) => time < session.endTime);
   const isFinished = unfinishedSessions.length === 0;

@@ -1,17 +1,26 @@
 import { createWeekUrl } from '../../navigation/links';
-import { addDays, DAYS_PER_WEEK, getLocalDate } from '../../timetable/dates';
+import { addDays, DAYS_PER_WEEK, getDayOfMonth, getLocalDate } from '../../timetable/dates';
 import { countClasses } from '../../timetable/sessions';
 import { isDateInWeek } from '../../timetable/weeks';
-import { buildWidgetSnapshot } from '../snapshot';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
 import { joinParts, truncateText } from './text';
-import { buildWeekGrid } from './weekGrid';
 
 /** Returns the first week that is not over on `date`, or null. A week with no Sunday session is over on Sunday. */
 export function findDisplayedWeek(weeks, date) {
   const hasSessionOnDate = (week) => week.sessions.some((session) => session.date === date);
   return weeks.find((week) => date < week.endDate || (date === week.endDate && hasSessionOnDate(week))) ?? null;
+}
+
+/** A narrow column has room for one label: the day when `isToday`, else the weekday. */
+function buildDayHeader({ formatDate }, { date, isNarrow, left, right }, isToday) {
+  return {
+    weekday: isNarrow && isToday ? undefined : formatDate(date, 'weekdayShort'),
+    day: isNarrow && !isToday ? undefined : String(getDayOfMonth(date)),
+    isToday,
+    left,
+    right,
+  };
 }
 
 function describeSessions({ timetable, getText, formatDate }, week) {
@@ -27,22 +36,24 @@ function describeSessions({ timetable, getText, formatDate }, week) {
  * countdown and the "Next week" title.
  */
 export function buildWeekViewModel(context, instant, { isRedrawnDaily }) {
-  const { timetable, settings, weeks, getText, formatDate } = context;
+  const { settings, weeks, getText, formatDate, getSnapshot, getWeekGrid } = context;
   const today = getLocalDate(instant);
   const week = findDisplayedWeek(weeks, today);
   if (!week) return buildMessageViewModel(context, 'termOver');
 
-  const nextExam = isRedrawnDaily ? buildWidgetSnapshot(timetable, instant).nextExam : null;
+  const nextExam = isRedrawnDaily ? getSnapshot(today).nextExam : null;
   const isNextWeek = isRedrawnDaily && isDateInWeek(week, addDays(today, DAYS_PER_WEEK));
   const title = isNextWeek ? getText('widgets.week.next') : getText('week.title', { weekNumber: week.weekNumber });
   const dateRange = `${formatDate(week.startDate, 'numeric')}–${formatDate(week.endDate, 'numeric')}`;
   const emptyLabel = week.sessions.length === 0 ? getText('week.empty') : undefined;
+  const { columns, periods, cells, styles } = getWeekGrid(week);
+  const days = columns.map((column) => buildDayHeader(context, column, isRedrawnDaily && column.date === today));
 
   return {
     title,
     dateRange,
     exam: nextExam ? buildExamSummary(nextExam) : undefined,
-    grid: buildWeekGrid(context, week, isRedrawnDaily ? today : null),
+    grid: { days, periods, cells, styles },
     emptyLabel,
     url: createWeekUrl(week.startDate),
     textSize: settings.textSize,

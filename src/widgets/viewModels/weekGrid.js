@@ -1,4 +1,3 @@
-import { getDayOfMonth } from '../../timetable/dates';
 import { buildWeekLayout } from '../../timetable/weekLayout';
 import { GRID_UNITS } from '../theme';
 import { truncateText } from './text';
@@ -16,24 +15,11 @@ function distributeTracks(tracks) {
   });
 }
 
-/** A narrow column has room for one label: the day when it is `markedDate`, else the weekday. */
-function buildDayHeader({ formatDate }, { date, weight }, track, markedDate) {
-  const isToday = date === markedDate;
-  const isNarrow = weight < 1;
-  return {
-    weekday: isNarrow && isToday ? undefined : formatDate(date, 'weekdayShort'),
-    day: isNarrow && !isToday ? undefined : String(getDayOfMonth(date)),
-    isToday,
-    left: track.start,
-    right: track.end,
-  };
-}
-
 /**
- * Returns the `days`, `periods` and `cells` of `week` with their edges in GRID_UNITS. A cell refers to an element of
+ * Returns the `columns`, `periods` and `cells` of `week` with their edges in GRID_UNITS. A cell refers to an element of
  * `styles` by index, which keeps the iOS timeline small.
  */
-export function buildWeekGrid(context, week, markedDate) {
+export function buildWeekGrid(week, getStyle) {
   const { rows, columns } = buildWeekLayout(week);
   const columnTracks = distributeTracks(columns.map(({ weight }) => ({ weight, gapWeight: 0 })));
   const rowTracks = distributeTracks(
@@ -43,7 +29,7 @@ export function buildWeekGrid(context, week, markedDate) {
 
   function buildCell({ session, rowIndex, rowSpan, laneIndex, laneCount }, columnTrack) {
     const laneWidth = (columnTrack.end - columnTrack.start) / laneCount;
-    const style = context.getStyle(session);
+    const style = getStyle(session);
     if (!styles.includes(style)) styles.push(style);
     return {
       title: truncateText(session.title),
@@ -56,7 +42,12 @@ export function buildWeekGrid(context, week, markedDate) {
   }
 
   return {
-    days: columns.map((column, index) => buildDayHeader(context, column, columnTracks[index], markedDate)),
+    columns: columns.map(({ date, weight }, index) => ({
+      date,
+      isNarrow: weight < 1,
+      left: columnTracks[index].start,
+      right: columnTracks[index].end,
+    })),
     periods: rowTracks.map(({ start, end }, index) => ({ label: String(rows[index].period), top: start, bottom: end })),
     cells: columns.flatMap((column, index) => column.cells.map((cell) => buildCell(cell, columnTracks[index]))),
     styles,
