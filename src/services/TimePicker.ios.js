@@ -6,9 +6,10 @@ import { createTimeOfDayInstant, getLocalTime } from '../timetable/dates';
 
 function TimeWheel({ time, onChange }) {
   const { colors, scheme } = useTheme();
-  const { language } = useTranslator();
+  const { language, getText } = useTranslator();
   return (
     <DateTimePicker
+      accessibilityLabel={getText('settings.reminderTimeTitle')}
       mode="time"
       display="spinner"
       locale={language}

@@ -3,18 +3,25 @@ import { FONTS } from './tokens';
 // Large type is already legible, so it follows the system text size less than body text does.
 export const MAX_FONT_SCALES = { body: 1.6, display: 1.2 };
 const MIN_DISPLAY_FONT_SIZE = 20;
+const SERIF_OFFSET_RATIO = 0.1;
 
 function createTextStyle(fontFamily, fontSize, lineHeight) {
   return { fontFamily, fontSize, lineHeight, includeFontPadding: false };
 }
 
+/** The serif's glyphs sit high in their line box, so they are shifted down to its center. */
+function createSerifStyle(fontSize, lineHeight) {
+  const offset = Math.round(fontSize * SERIF_OFFSET_RATIO);
+  return { ...createTextStyle(FONTS.serif, fontSize, lineHeight), paddingTop: offset, marginBottom: -offset };
+}
+
 const ENGLISH_TEXT_STYLES = {
-  heroNumber: createTextStyle(FONTS.serif, 68, 76),
-  largeNumber: createTextStyle(FONTS.serif, 38, 44),
-  number: createTextStyle(FONTS.serif, 23, 28),
-  screenTitle: createTextStyle(FONTS.serif, 34, 40),
-  heading: createTextStyle(FONTS.serif, 27, 32),
-  headerTitle: createTextStyle(FONTS.serif, 24, 30),
+  heroNumber: createSerifStyle(68, 76),
+  largeNumber: createSerifStyle(38, 44),
+  number: createSerifStyle(23, 28),
+  screenTitle: createSerifStyle(34, 40),
+  heading: createSerifStyle(27, 32),
+  headerTitle: createSerifStyle(24, 30),
   sheetTitle: createTextStyle(FONTS.bold, 22, 29),
   cardTitle: createTextStyle(FONTS.bold, 18, 24),
   body: createTextStyle(FONTS.regular, 16, 23),

@@ -7,10 +7,9 @@ import { AppText } from '../common/AppText';
 import { CapsuleButton } from '../common/CapsuleButton';
 import { Touchable } from '../common/Touchable';
 
-const ITEM_WIDTH = MIN_TOUCH_SIZE;
 const MAX_ITEM_FONT_SCALE = 1.15;
 
-const WeekStripItem = memo(function WeekStripItem({ week, index, isSelected, isPast, onSelect }) {
+const WeekStripItem = memo(function WeekStripItem({ week, index, width, isSelected, isPast, onSelect }) {
   const { colors } = useTheme();
   const { getText } = useTranslator();
   const { weekNumber, sessions } = week;
@@ -20,7 +19,7 @@ const WeekStripItem = memo(function WeekStripItem({ week, index, isSelected, isP
     <Touchable
       label={getText(hasExam ? 'week.stripItemWithExam' : 'week.title', { weekNumber })}
       aria-selected={isSelected}
-      style={styles.item}
+      style={[styles.item, { width }]}
       onPress={() => onSelect(index)}
     >
       <View style={[styles.frame, isSelected && { borderColor: colors.text, backgroundColor: colors.surface }]}>
@@ -44,16 +43,19 @@ export function WeekStrip({ weeks, selectedIndex, currentIndex, today, onSelect 
   const scrollViewRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const [viewportWidth, setViewportWidth] = useState(0);
+  // A whole number of items fills the viewport, so that none is clipped at rest.
+  const visibleCount = Math.floor(viewportWidth / MIN_TOUCH_SIZE);
+  const itemWidth = visibleCount > 0 ? viewportWidth / visibleCount : MIN_TOUCH_SIZE;
 
   useEffect(() => {
-    if (viewportWidth === 0) return;
-    const centeredOffset = (selectedIndex + 0.5) * ITEM_WIDTH - viewportWidth / 2;
+    if (visibleCount === 0) return;
+    const firstVisibleIndex = Math.max(0, selectedIndex - Math.floor((visibleCount - 1) / 2));
     scrollViewRef.current.scrollTo({
-      x: Math.max(0, centeredOffset),
+      x: firstVisibleIndex * itemWidth,
       animated: hasScrolledRef.current && !isMotionReduced,
     });
     hasScrolledRef.current = true;
-  }, [selectedIndex, viewportWidth, isMotionReduced]);
+  }, [selectedIndex, visibleCount, itemWidth, isMotionReduced]);
 
   return (
     <View style={styles.strip}>
@@ -68,6 +70,7 @@ export function WeekStrip({ weeks, selectedIndex, currentIndex, today, onSelect 
             key={week.startDate}
             week={week}
             index={index}
+            width={itemWidth}
             isSelected={index === selectedIndex}
             isPast={week.endDate < today}
             onSelect={onSelect}
@@ -83,7 +86,7 @@ export function WeekStrip({ weeks, selectedIndex, currentIndex, today, onSelect 
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 10, paddingBottom: 2 },
-  item: { width: ITEM_WIDTH, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  item: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   frame: {
     width: 41,
     height: 33,
