@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
-import { I18n } from 'i18n-js';
 import { createLocalInstant } from '../timetable/dates';
 import englishApp from './en/app.json';
 import englishWidgets from './en/widgets.json';
@@ -14,24 +13,28 @@ export const TRANSLATIONS = {
 };
 
 const DATE_LOCALES = { en: enUS, ko };
+const PLURAL_FORM_BY_COUNT = { 0: 'zero', 1: 'one' };
 const PLACEHOLDER_PATTERN = /%\{(\w+)\}/g;
 
-/** Substitutes in one pass. The default of i18n-js also substitutes placeholders inside values, such as file names. */
-function interpolateOnce(_i18n, message, values) {
-  return message.replace(PLACEHOLDER_PATTERN, (_placeholder, name) => values[name]);
+/** A message is a string, or the plural forms `{ zero, one, other }`, of which `zero` is optional. */
+function selectPluralForm(message, count) {
+  if (typeof message === 'string') return message;
+  return message[PLURAL_FORM_BY_COUNT[count]] ?? message.other;
 }
 
 /** `language` is 'ko' or 'en'. */
 export function createTranslator(language) {
-  const i18n = new I18n(TRANSLATIONS, { locale: language });
-  i18n.interpolate = interpolateOnce;
-  const { dateFormats } = TRANSLATIONS[language];
+  const translations = TRANSLATIONS[language];
 
   return {
     language,
-    getText: (key, values) => i18n.translate(key, values),
+    /** `key` is a dotted path in the translation files. `values` fills the `%{name}` placeholders. */
+    getText(key, values = {}) {
+      const message = key.split('.').reduce((group, name) => group[name], translations);
+      return selectPluralForm(message, values.count).replace(PLACEHOLDER_PATTERN, (_match, name) => values[name]);
+    },
     /** `formatName` is a key of `dateFormats` in the translation files. */
     formatDate: (date, formatName) =>
-      format(createLocalInstant(date), dateFormats[formatName], { locale: DATE_LOCALES[language] }),
+      format(createLocalInstant(date), translations.dateFormats[formatName], { locale: DATE_LOCALES[language] }),
   };
 }

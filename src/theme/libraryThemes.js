@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite an import of MD3LightTheme or MD3DarkTheme, and would bundle all of Paper.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { COLORS, FONTS } from './tokens';
 
 // Each font file is one weight. Any other fontWeight would make Android synthesize a bold or use the system font.
@@ -7,13 +8,13 @@ function createFont(fontFamily) {
 }
 
 export function createPaperTheme(scheme) {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = COLORS[scheme];
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { ...createFont(FONTS.regular), letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,

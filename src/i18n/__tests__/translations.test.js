@@ -11,6 +11,14 @@ test('Korean and English have the same keys', () => {
   expect(listKeys(TRANSLATIONS.ko).sort()).toEqual(listKeys(TRANSLATIONS.en).sort());
 });
 
+test.each([
+  [0, '0 sessions'],
+  [1, '1 session'],
+  [2, '2 sessions'],
+])('selects the plural form for a count of %d', (count, expected) => {
+  expect(createTranslator('en').getText('professorColors.sessionCount', { count })).toBe(expected);
+});
+
 test('inserts a value verbatim when it looks like a placeholder or a replacement pattern', () => {
   const text = createTranslator('en').getText('exams.reminder', { day: '%{time} $&', time: '20:00' });
 
