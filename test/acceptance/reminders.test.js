@@ -3,7 +3,6 @@ import { addDays } from '../../src/timetable/dates';
 import {
   closeApp,
   createServices,
-  failServiceMethod,
   importCells,
   launchApp,
   launchWithCells,

@@ -36,6 +36,14 @@ describe('Import Review on a re-import', () => {
     );
   });
 
+  test('counts the removed exams beside the confirm button for a file that covers only part of the term', async () => {
+    await reviewCells(await launchWithCells([PHARMACOLOGY_EXAM, RENAL_EXAM]), [
+      { date: '2026-03-09', text: 'Anatomy' },
+    ]);
+
+    expect(screen.getByText('2 upcoming exams will be removed.')).toBeOnTheScreen();
+  });
+
   test('says when no exam changed', async () => {
     await reviewCells(await launchWithCells([PHARMACOLOGY_EXAM]), [PHARMACOLOGY_EXAM]);
 

@@ -28,5 +28,5 @@ export function EmptyState({ icon, tone, title, subject, paragraphs }) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.gap, padding: SPACING.gap },
   centered: { textAlign: 'center' },
-  title: { maxWidth: 260, marginTop: 10 },
+  title: { maxWidth: 248, marginTop: 10 },
 });

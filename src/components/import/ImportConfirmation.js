@@ -6,6 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useToday } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
 import { ErrorNotice } from '../common/Notice';
 import { ScreenBody, ScreenFooter } from '../common/Screen';
 import { ExamChangeList } from './ExamChangeList';
@@ -23,6 +24,7 @@ export function ImportConfirmation({ draft, onSheetSelect, onCancel }) {
   const { timetable, examChanges, sheetOptions } = draft;
   const { termEnd, revision, sheetName } = timetable.importRecord;
   const warnings = termEnd < today ? [{ code: 'termOver' }, ...draft.warnings] : draft.warnings;
+  const removedCount = (examChanges ?? []).filter((change) => change.type === 'removed').length;
 
   const [confirmImport, { isRunning, hasFailed }] = useAsyncAction('saveTimetable', async () => {
     await saveTimetable(timetable);
@@ -42,6 +44,12 @@ export function ImportConfirmation({ draft, onSheetSelect, onCancel }) {
         <FoundExamList exams={timetable.exams} />
       </ScreenBody>
       <ScreenFooter>
+        {/* On a small phone the list of changes can be scrolled out of view. */}
+        {removedCount > 0 && (
+          <AppText variant="captionStrong" color="exam" style={styles.removalWarning}>
+            {getText('review.removalWarning', { count: removedCount })}
+          </AppText>
+        )}
         {hasFailed && <ErrorNotice message={getText('review.saveFailed')} style={styles.error} />}
         <AppButton
           label={getText(isRunning ? 'review.saving' : 'review.confirm')}
@@ -56,5 +64,6 @@ export function ImportConfirmation({ draft, onSheetSelect, onCancel }) {
 }
 
 const styles = StyleSheet.create({
+  removalWarning: { marginBottom: 4, textAlign: 'center' },
   error: { marginBottom: 6 },
 });

@@ -5,17 +5,16 @@ import { Notice } from '../common/Notice';
 
 const MAX_VISIBLE_WARNINGS = 5;
 
-function formatAddresses({ addresses, count }) {
-  return (count > addresses.length ? [...addresses, '…'] : addresses).join(', ');
+function getMessageValues(warning, translator) {
+  const { code, count, addresses = [] } = warning;
+  if (code === 'termTruncated')
+    return { count: warning.droppedExamCount, dateRange: formatTermRange(warning, translator) };
+  return { ...warning, addresses: (count > addresses.length ? [...addresses, '…'] : addresses).join(', ') };
 }
 
 function WarningNotice({ warning }) {
   const translator = useTranslator();
-  const values = {
-    ...warning,
-    addresses: warning.addresses && formatAddresses(warning),
-    dateRange: warning.termStart && formatTermRange(warning, translator),
-  };
+  const values = getMessageValues(warning, translator);
   return (
     <Notice
       tone="warning"

@@ -9,7 +9,7 @@ const BACKGROUNDS_BY_TEXT_TOKEN = {
   surface: ['text'],
   primary: ['background', 'surface', 'primaryContainer'],
   onPrimary: ['primary'],
-  exam: ['surface', 'examContainer'],
+  exam: ['background', 'surface', 'examContainer'],
   onExam: ['exam'],
   warning: ['background', 'warningContainer'],
   success: ['successContainer'],
