@@ -59,6 +59,7 @@ export function TodayWidget(viewModel, parts) {
             <StyledText
               text={row.title}
               size={fontSizes.row}
+              minScale={0.87}
               color={color}
               weight="semibold"
               modifiers={[layoutPriority(1)]}

@@ -109,9 +109,9 @@ export function WeekWidget(viewModel, parts) {
   function DayHeader({ header }) {
     return (
       <Region left={getWidgetX(header.left)} right={getWidgetX(header.right)} top={HEADER.bottom} bottom={GRID.top}>
-        <HStack spacing={2.5}>
+        <HStack spacing={2} modifiers={[padding({ horizontal: header.isToday ? 0 : 2 })]}>
           {header.weekday && (
-            <StyledText text={header.weekday} size={labelSize} color={colors.textSecondary} minScale={0.6} />
+            <StyledText text={header.weekday} size={labelSize} color={colors.textSecondary} minScale={0.5} />
           )}
           {header.day && <DayNumber day={header.day} isToday={header.isToday} />}
         </HStack>
