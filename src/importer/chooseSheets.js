@@ -8,7 +8,7 @@ function describeSheet(sheet) {
     sheet,
     dates: new Set(days.map((day) => day.date)),
     isEmpty: days.every((day) => day.cells.length === 0),
-    studentGroup: STUDENT_GROUP.exec(sheet.name.normalize('NFKC').toLowerCase())?.[0] ?? null,
+    studentGroup: STUDENT_GROUP.exec(sheet.searchName)?.[0] ?? null,
   };
 }
 

@@ -38,11 +38,13 @@ function createPeriodTimesWarning(grids) {
 export function listWarnings({ grids, term, cellsWithoutDate, cellsWithoutPeriod }) {
   const days = grids.flatMap((grid) => grid.days);
   const correctedCells = days.filter((day) => day.isCorrected).map((day) => day.dateCell);
+  const undatedCells = new Set(cellsWithoutDate);
+  const otherOmittedCells = cellsWithoutPeriod.filter((cell) => !undatedCells.has(cell));
   return [
     createTruncationWarning(term),
     createCellWarning('dateConflict', findDateConflicts(grids)),
     createCellWarning('cellsWithoutDate', cellsWithoutDate),
-    createCellWarning('cellsWithoutPeriod', cellsWithoutPeriod),
+    createCellWarning('cellsWithoutPeriod', otherOmittedCells),
     createCellWarning('dateCorrected', correctedCells),
     createYearWarning(days),
     createPeriodTimesWarning(grids),

@@ -18,7 +18,8 @@ function assertHasSessions(sessions, grids) {
  */
 export function parseSheets(sheets, { today, sheetName }) {
   const scannedSheets = sheets.filter((sheet) => !sheet.isHidden).map(findGrids);
-  if (scannedSheets.every((sheet) => sheet.grids.length === 0)) {
+  const skippedSheets = scannedSheets.filter((sheet) => sheet.grids.length === 0);
+  if (skippedSheets.length === scannedSheets.length) {
     throw new ImportError('noDateHeader', `no dates with period labels in ${scannedSheets.length} visible sheets`);
   }
 
@@ -33,7 +34,7 @@ export function parseSheets(sheets, { today, sheetName }) {
   const warnings = listWarnings({
     grids,
     term,
-    cellsWithoutDate: choice.sheets.flatMap((sheet) => sheet.cellsWithoutDate),
+    cellsWithoutDate: [...choice.sheets, ...skippedSheets].flatMap((sheet) => sheet.cellsWithoutDate),
     cellsWithoutPeriod: choice.sheets.flatMap((sheet) => sheet.cellsWithoutPeriod).concat(cellsWithoutPeriod),
   });
   return { sheetOptions: choice.sheetOptions, sheetName: choice.sheetName, warnings, ...term.timetable };

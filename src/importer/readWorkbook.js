@@ -1,4 +1,4 @@
-import { createDate, createTime } from '../timetable/dates';
+import { addDays, createDate, createTime } from '../timetable/dates';
 import { ImportError } from './ImportError';
 import { MAX_FILE_BYTES } from './limits';
 import { repackArchive } from './repackArchive';
@@ -8,6 +8,8 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1]
 const ENCRYPTION_MESSAGE = /password|encrypt/i;
 // A time cell is a date on day 0 of the 1900 or the 1904 date system.
 const LAST_EPOCH_YEAR = 1904;
+// A date cell that lost its format shows its serial number. These are the years 2020 to 2039.
+const DATE_SERIAL = /^(?:4[4-9]|50)\d{3}$/;
 const MILLISECONDS_PER_MINUTE = 60 * 1000;
 
 function hasSignature(bytes, signature) {
@@ -22,8 +24,9 @@ function formatDateValue(value) {
     : createDate(instant.getUTCFullYear(), instant.getUTCMonth() + 1, instant.getUTCDate());
 }
 
-function getCellText({ t: type, v: value, w: formattedText }) {
+function getCellText({ t: type, v: value, w: formattedText }, epochDate) {
   if (type === 'd') return formatDateValue(value);
+  if (type === 'n' && DATE_SERIAL.test(formattedText)) return addDays(epochDate, Number(formattedText));
   return String((type === 's' ? value : (formattedText ?? value)) ?? '');
 }
 
@@ -32,11 +35,12 @@ function convertSheet(workbook, sheetIndex, decodeAddress) {
   const worksheet = workbook.Sheets[name];
   if (!worksheet) throw new ImportError('notSpreadsheet', `sheet "${name}" could not be parsed`);
 
+  const epochDate = workbook.Workbook?.WBProps?.date1904 ? '1904-01-01' : '1899-12-30';
   const cells = Object.keys(worksheet)
     .filter((key) => !key.startsWith('!'))
     .map((address) => {
       const { r: row, c: column } = decodeAddress(address);
-      return { row, column, text: getCellText(worksheet[address]) };
+      return { row, column, text: getCellText(worksheet[address], epochDate) };
     });
   const merges = (worksheet['!merges'] ?? []).map(({ s: start, e: end }) => ({
     top: start.r,

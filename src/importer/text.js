@@ -1,6 +1,6 @@
 // Words of ASCII and precomposed Hangul with one space or line break between them, as in most cells.
 const NORMALIZED_TEXT = /^[!-~가-힣]+(?:[ \n][!-~가-힣]+)*$/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 // NFKC would turn these into a Hangul vowel and a Hangul letter, where people mean a middle dot and a space.
 const HANGUL_MIDDLE_DOT = 'ㆍ';
 const HANGUL_FILLER = '\u3164';
@@ -8,8 +8,7 @@ const HANGUL_FILLER = '\u3164';
 const CIRCLED_NUMBER_BEFORE_DIGIT = /[①-⑳](?=\d)/g;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S \n]/g;
 const LINE_BREAK = /[\r\n]/;
-const SPACED_SYLLABLES = /(?<![가-힣])[가-힣](?:\s[가-힣](?![가-힣]))+/g;
-const WHITESPACE = /\s/g;
+const SPACE_BETWEEN_SYLLABLES = / (?=[가-힣](?![가-힣]))(?<=(?<![가-힣])[가-힣] )/g;
 const SPECIAL_CHARACTERS = /[.*+?^${}()|[\]\\]/g;
 
 /** Returns `text` in NFKC, with single spaces, LF line breaks, trimmed lines and no empty line. */
@@ -25,9 +24,9 @@ export function normalizeText(text) {
     .replace(IRREGULAR_WHITESPACE, (whitespace) => (LINE_BREAK.test(whitespace) ? '\n' : ' '));
 }
 
-/** Removes the letter spacing from words such as '중 간 고 사'. */
+/** Removes each space between two words of one syllable: the letter spacing in '중 간 고 사'. */
 export function joinSpacedSyllables(text) {
-  return text.replace(SPACED_SYLLABLES, (syllables) => syllables.replace(WHITESPACE, ''));
+  return text.replace(SPACE_BETWEEN_SYLLABLES, '');
 }
 
 function escapeText(text) {

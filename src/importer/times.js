@@ -1,5 +1,6 @@
 // In the importer a time of day is a number of minutes since midnight, until `formatTimeRange` converts it.
 import { createTime } from '../timetable/dates';
+import { memoize } from './memoize';
 
 export const MINUTES_PER_HOUR = 60;
 export const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
@@ -36,9 +37,9 @@ export function findEndTime(start, times) {
   return afternoonDuration > 0 && afternoonDuration <= MAX_DURATION_MINUTES ? end + HALF_DAY_MINUTES : null;
 }
 
-function formatMinutes(minutes) {
-  return createTime(Math.floor(minutes / MINUTES_PER_HOUR), minutes % MINUTES_PER_HOUR);
-}
+const formatMinutes = memoize((minutes) =>
+  createTime(Math.floor(minutes / MINUTES_PER_HOUR), minutes % MINUTES_PER_HOUR),
+);
 
 /** Returns `{ startTime, endTime }` as 'HH:mm', clamped to one day. Requires start < end. */
 export function formatTimeRange(start, end) {

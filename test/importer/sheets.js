@@ -17,6 +17,14 @@ export function parseRows(rows, { today = TODAY, ...sheetOptions } = {}) {
   return parseSheets([createSheet(rows, sheetOptions)], { today });
 }
 
+/** Returns the session of a grid whose only cell holds `text`. */
+export function parseCell(text) {
+  return parseRows([
+    ['', '2026-03-09', '2026-03-10'],
+    ['1교시', text],
+  ]).sessions[0];
+}
+
 /** Returns the rows of one grid for each list of date texts, with a class in period 1 of every date. */
 export function createWeekRows(...headers) {
   return headers.flatMap((dates) => [

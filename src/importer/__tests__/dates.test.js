@@ -84,6 +84,12 @@ describe('year inference', () => {
     expect(timetable).toMatchObject({ termStart: date, warnings: [] });
   });
 
+  test('prefers a full date to a title of another year, and warns', () => {
+    const { warnings } = parseRows([['2027학년도', '작성일 2028-02-20'], ...createWeekRows(['3/9'])]);
+
+    expect(warnings).toEqual([{ code: 'yearAssumed', year: 2028 }]);
+  });
+
   test('takes the year from the sheet name', () => {
     expect(parseRows(createWeekRows(['3/9']), { name: '2028학년도' }).termStart).toBe('2028-03-09');
   });
@@ -132,6 +138,10 @@ describe('year inference', () => {
   test.each([
     ['beside the dates', createWeekRows(['3/8(월)', '3/9(화)'])],
     ['in their own row', [['', 'Mon', 'Tue'], ...createWeekRows(['3/8', '3/9'])]],
+    [
+      'against an unrelated full date',
+      [['학칙 개정 2014-03-01'], ['2027학년도'], ...createWeekRows(['3/8(월)', '3/9(화)'])],
+    ],
     ['against the title', [['2026학년도'], ...createWeekRows(['3/8(월)', '3/9(화)'])]],
   ])('uses the nearest year that fits weekdays printed %s', (_, rows) => {
     expect(parseRows(rows)).toMatchObject({ termStart: '2027-03-08', warnings: [{ code: 'yearAssumed', year: 2027 }] });

@@ -26,6 +26,7 @@ describe('period labels', () => {
     '2교시 오후 1시 30분~2시 20분',
     '13:30-14:20 (2교시)',
     '2교시 1330-1420',
+    '2교시 13:30-14:20 (50분)',
     '2교시 13.30-14.20',
     '2-3교시 13:30-14:20',
   ])('reads %j', (label) => {
@@ -67,6 +68,11 @@ describe('period labels', () => {
       'renumbers a repeated number with a later time',
       ['1(09:00-09:50)', '1(13:00-13:50)'],
       ['1 09:00-09:50', '2 13:00-13:50'],
+    ],
+    [
+      'keeps a morning time that follows a mistyped time',
+      ['1교시 19:00-19:50', '2교시 10:00-10:50'],
+      ['1 19:00-19:50', '2 10:00-10:50'],
     ],
     ['ignores an end time before the start time', ['1교시 10:00-09:50'], ['1 10:00-11:00']],
   ])('%s', (_, labels, expected) => {

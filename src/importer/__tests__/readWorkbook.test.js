@@ -38,6 +38,8 @@ describe.each(['xlsx', 'xls'])('an .%s file', (bookType) => {
   test.each([
     ['m/d', false],
     ['m/d', true],
+    ['General', false],
+    ['General', true],
     ['m"월" d"일"', false],
     ['m/d\\(aaa\\)', false],
     ['[$-412]yyyy"년" m"월" d"일" dddd', false],

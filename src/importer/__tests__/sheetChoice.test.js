@@ -41,6 +41,24 @@ test.each([
   expect(choice).toEqual({ sheetOptions: ['1학년', '2학년'], sheetName, titles: [`수업 ${sheetName}`] });
 });
 
+test.each([
+  ['2주차', ['cellsWithoutDate', 'yearAssumed']],
+  ['요일별 안내', ['yearAssumed']],
+])('given a sheet named %s with periods and no dates, warns %j', (name, codes) => {
+  const sheets = [
+    createTermSheet('1주차', [0]),
+    createSheet(
+      [
+        ['', '월'],
+        ['1교시', '기말고사'],
+      ],
+      { name },
+    ),
+  ];
+
+  expect(parseSheets(sheets, { today: TODAY }).warnings.map(({ code }) => code)).toEqual(codes);
+});
+
 test('adds the sheets that overlap no other to the chosen copy', () => {
   const sheets = [createTermSheet('1주', [0]), createTermSheet('2주', [1]), createTermSheet('2주 수정', [1])];
 

@@ -30,8 +30,9 @@ const EXAM_TERM = new RegExp(
 );
 const EXAM_AS_TOPIC = new RegExp(`(?:${EXAM_TERM.source})(?:의| ?${createAlternation(EXAM_TOPICS)})${WORD_END}`, 'g');
 const REVIEW_TERM = new RegExp(`${createAlternation(REVIEW_TERMS)}(?! ?(?:포함|없음))`);
+// Before a digit, a conjunction joins exam numbers, as in 'Exam 1 & 2 review'.
 const CONJUNCTION = new RegExp(
-  `${createAlternation(CONJUNCTIONS)}|(?<![a-z가-힣])${createAlternation(CONJUNCTION_WORDS)}${WORD_END}`,
+  String.raw`(?:${createAlternation(CONJUNCTIONS)}|(?<![a-z가-힣])${createAlternation(CONJUNCTION_WORDS)}${WORD_END})(?! ?\d)`,
 );
 const PARENTHESIZED_TEXT = /\([^()]*\)/g;
 const REVIEW_OBJECT_START = /^(?: session)? ?(?:[:(-]|(?:of|for|on|before)\b)/;
@@ -47,7 +48,12 @@ const PRACTICAL = new RegExp(createAlternation(PRACTICAL_TERMS));
 const FINAL_LAB = new RegExp(String.raw`\blab${NUMBER_SUFFIX}$`, 'i');
 const PBL = new RegExp(createAlternation(PBL_TERMS));
 
-const ANY_EXAM_TERM = new RegExp(`평가|${EXAM_TERM.source}`);
+// Every pattern above needs one of these. Most cells have none, so one scan replaces all the others.
+const ANY_KEYWORD = new RegExp(
+  createAlternation(
+    ['평가', '재시', 'lab', EXAM_TERMS, EXAM_WORDS, NO_CLASS_TERMS, NO_CLASS_WORDS, PRACTICAL_TERMS, PBL_TERMS].flat(),
+  ),
+);
 
 /** True when `text` has an exam term that is not the object of a review term. */
 function hasExamTerm(text) {
@@ -66,35 +72,37 @@ function hasAssessmentTerm(text) {
   return isSkillAssessment || ACTIVITY_ASSESSMENT.test(text) || ASSESSMENT_WITH_REVIEW.test(text);
 }
 
-function toSearchText(text) {
-  return joinSpacedSyllables(text.toLowerCase());
+/** Returns `text` in lowercase and without excluded phrases, or null when it has no keyword. */
+function prepareText(text) {
+  const lowercaseText = joinSpacedSyllables(text.toLowerCase());
+  return ANY_KEYWORD.test(lowercaseText) ? lowercaseText.replace(EXCLUDED_PHRASE, '_') : null;
 }
 
-function isExam(searchText) {
-  if (!ANY_EXAM_TERM.test(searchText)) return false;
-  const text = searchText.replace(EXCLUDED_PHRASE, '_').replace(CLINICAL_PROCEDURE, '_').replace(EXAM_AS_TOPIC, '_');
+function isExam(preparedText) {
+  if (preparedText === null) return false;
+  const text = preparedText.replace(CLINICAL_PROCEDURE, '_').replace(EXAM_AS_TOPIC, '_');
   return hasExamTerm(text) || hasAssessmentTerm(text);
 }
 
-function findNonExamKind(searchText, title) {
-  const hasTerm = (pattern) => pattern.test(searchText) && pattern.test(searchText.replace(EXCLUDED_PHRASE, '_'));
-  if (hasTerm(NO_CLASS)) return 'other';
-  if (hasTerm(PRACTICAL) || FINAL_LAB.test(title)) return 'practical';
-  return hasTerm(PBL) ? 'pbl' : 'lecture';
+function findNonExamKind(preparedText, title) {
+  if (preparedText === null) return 'lecture';
+  if (NO_CLASS.test(preparedText)) return 'other';
+  if (PRACTICAL.test(preparedText) || FINAL_LAB.test(title)) return 'practical';
+  return PBL.test(preparedText) ? 'pbl' : 'lecture';
 }
 
 /** `text` is normalized and on one line. */
 export function isExamText(text) {
-  return isExam(toSearchText(text));
+  return isExam(prepareText(text));
 }
 
 /** Returns 'other', 'practical', 'pbl' or 'lecture' for a result of `splitCellText`. */
 export function classifyNonExam({ title, kindText }) {
-  return findNonExamKind(toSearchText(kindText), title);
+  return findNonExamKind(prepareText(kindText), title);
 }
 
 /** Returns the kind for a result of `splitCellText`. */
 export function classifySession({ title, kindText }) {
-  const searchText = toSearchText(kindText);
-  return isExam(searchText) ? 'exam' : findNonExamKind(searchText, title);
+  const preparedText = prepareText(kindText);
+  return isExam(preparedText) ? 'exam' : findNonExamKind(preparedText, title);
 }

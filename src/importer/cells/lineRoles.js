@@ -26,8 +26,9 @@ function isNote(text) {
   const labelMatch = NOTE_LABEL.exec(text);
   if (labelMatch) return !isExamText(text.slice(labelMatch[0].length));
   const colonIndex = text.indexOf(':');
-  if (colonIndex === -1 || text.lastIndexOf('(', colonIndex) !== -1 || PROFESSOR_LABEL.test(text)) return false;
-  return isNameList(text.slice(colonIndex + 1));
+  if (colonIndex === -1 || PROFESSOR_LABEL.test(text)) return false;
+  const isInParentheses = text.lastIndexOf('(', colonIndex) > text.lastIndexOf(')', colonIndex);
+  return !isInParentheses && isNameList(text.slice(colonIndex + 1));
 }
 
 export function isRoom(text) {
@@ -37,6 +38,6 @@ export function isRoom(text) {
 }
 
 export function isRoomOrNote(line) {
-  const text = ENCLOSING_PARENTHESES.exec(line)?.[1] ?? line;
+  const text = ENCLOSING_PARENTHESES.exec(line)?.[1].trim() ?? line;
   return isNote(text) || isRoom(text);
 }

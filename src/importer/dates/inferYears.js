@@ -58,33 +58,46 @@ function estimateFromTitle(run, { year, firstMonth }) {
   return lastEntry.yearOffset === 0 && lastEntry.month < firstMonth ? year + 1 : year;
 }
 
-/** Estimates each run by its title, except a run under the same calendar year as the one before: it may be in January. */
-function estimateFromTitles(runs, titles) {
-  return runs.map((run, index) => {
-    const [previous, title] = [titles[index - 1], titles[index]];
+/**
+ * Returns a year for each run from the title of its sheet, else of the file; or null when no title states a year.
+ * A run under the same calendar year as the run before gets null, because it may lie in the following January.
+ */
+function estimateFromTitles(runs, sheets) {
+  const getTitleYear = memoize(findTitleYear);
+  const titledSheet = sheets.find(getTitleYear);
+  if (!titledSheet) return null;
+
+  const titles = runs.map((run) => getTitleYear(run.sheet) ?? getTitleYear(titledSheet));
+  return titles.map((title, index) => {
+    const previous = titles[index - 1];
     const continuesPrevious = title.firstMonth === 1 && previous?.firstMonth === 1 && previous.year === title.year;
-    return continuesPrevious ? null : estimateFromTitle(run, title);
+    return continuesPrevious ? null : estimateFromTitle(runs[index], title);
   });
 }
 
-/** For a file whose headers have no year. `years` has an estimate for the first run, and may have one for others. */
+/**
+ * For a file whose headers have no year: estimates from a full date, else a title, else `today`, preferring an estimate
+ * that the printed weekdays fit. `years` has a year for the first run, and may have one for others.
+ */
 function estimateYears(runs, sheets, today) {
   const fullDate = findFullDate(sheets);
-  if (fullDate) return { years: [estimateFromFullDate(runs, fullDate)], isAssumed: false };
-
-  const getTitleYear = memoize(findTitleYear);
-  const titledSheet = sheets.find((sheet) => getTitleYear(sheet));
-  if (!titledSheet) return { years: [estimateFromDate(runs, today)], isAssumed: true };
-
-  const titles = runs.map((run) => getTitleYear(run.sheet) ?? getTitleYear(titledSheet));
-  return { years: estimateFromTitles(runs, titles), isAssumed: false };
+  const statedEstimates = [fullDate && [estimateFromFullDate(runs, fullDate)], estimateFromTitles(runs, sheets)].filter(
+    Boolean,
+  );
+  const estimates = [...statedEstimates, [estimateFromDate(runs, today)]];
+  const years = estimates.find((estimate) => matchesWeekdays(runs[0], estimate[0])) ?? estimates[0];
+  const isStated = statedEstimates.length > 0 && statedEstimates.every((estimate) => estimate[0] === years[0]);
+  return { years, isAssumed: !isStated };
 }
 
 function findWeekdayYear(run, estimatedYear) {
   return estimatedYear + (YEAR_DIFFERENCES.find((difference) => matchesWeekdays(run, estimatedYear + difference)) ?? 0);
 }
 
-/** Returns `{ startYear, isAssumed }` for each of `runs`. `isAssumed` is true for a year that the file does not state. */
+/**
+ * Returns `{ startYear, isAssumed }` for each of `runs`.
+ * `isAssumed` is true when the file states no year, or when its evidence for the year disagrees.
+ */
 export function inferYears(runs, sheets, today) {
   const printedYears = runs.map((run) => (hasPrintedYear(run) ? choosePrintedYear(run, today) : null));
   const printedIndex = printedYears.findIndex((year) => year !== null);

@@ -15,7 +15,7 @@ const CALENDAR_YEAR = /(?<![\d-]|class of |room )20(\d\d)(?!\d| ?(?:호|학번))
 
 function listHintTexts(sheet) {
   const texts = sheet.otherCells.map((cell) => cell.searchText).filter((text) => text.length <= MAX_TEXT_LENGTH);
-  return [...texts, sheet.name.normalize('NFKC').toLowerCase()];
+  return [...texts, sheet.searchName];
 }
 
 /** Returns the first result of `parseText` for `texts` that is not null, or null. */
@@ -54,6 +54,6 @@ export function findFullDate(sheets) {
 
 /** Returns the year that a title or the name of `sheet` states, as `{ year, firstMonth }`, or null. */
 export function findTitleYear(sheet) {
-  const texts = listHintTexts(sheet);
+  const texts = listHintTexts(sheet).map((text) => text.replace(FULL_DATE, ''));
   return parseFirst(texts, parseAcademicYear) ?? parseFirst(texts, parseCalendarYear);
 }

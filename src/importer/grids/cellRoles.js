@@ -3,7 +3,10 @@ import { createAlternation } from '../text';
 import { parseWeekday } from './parseDateText';
 
 const WEEK_NUMBER = String.raw`(?:제? ?\d\d? ?주차?|week ?\d\d?)`;
-const AXIS_CAPTION = new RegExp(`^(?:${WEEK_NUMBER}|${createAlternation([...AXIS_CAPTIONS, ...DAY_PARTS])})$`);
+const AXIS_CAPTION = new RegExp(
+  `^(?:${WEEK_NUMBER}|${createAlternation([...AXIS_CAPTIONS, ...DETAIL_CAPTIONS, ...DAY_PARTS])})$`,
+);
+const WEEK_NAME = new RegExp(WEEK_NUMBER);
 const DETAIL_CAPTION = new RegExp(`^${createAlternation(DETAIL_CAPTIONS)}$`);
 const NOTE_OR_TITLE_START = new RegExp(
   String.raw`^(?:[※*■□▶●○◆★☆•]|20\d\d|[[(<]?(?:${WEEK_NUMBER}|${createAlternation(NOTE_LABELS)})(?![a-z가-힣]))`,
@@ -27,4 +30,8 @@ export function isDetailCaption(cell) {
 
 export function isNoteOrTitle(cell) {
   return NOTE_OR_TITLE_START.test(cell.searchText);
+}
+
+export function hasWeekNumber(searchText) {
+  return WEEK_NAME.test(searchText);
 }

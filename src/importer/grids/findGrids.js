@@ -1,7 +1,8 @@
-import { isAxisCell, isBlankCell, isDetailCaption, isNoteOrTitle } from './cellRoles';
+import { normalizeText } from '../text';
+import { hasWeekNumber, isAxisCell, isBlankCell, isDetailCaption, isNoteOrTitle } from './cellRoles';
 import { findHeaders } from './findHeaders';
 import { findSlots } from './findSlots';
-import { listCellsWithoutDate, listCellsWithoutPeriod } from './omittedCells';
+import { listCellsWithoutDate, listCellsWithoutGrid, listCellsWithoutPeriod } from './omittedCells';
 import { parseWeekday } from './parseDateText';
 import { buildRows, listCells, listPeriodCells, sliceRow, transposeCells } from './sheetCells';
 
@@ -16,11 +17,21 @@ function listRowsBelow(rows, headers, headerIndex) {
   return rows.slice(rowIndex + 1);
 }
 
+/** Dates in a row with no period label start another week, even when they are not a readable header. */
+function cutAtNextDates(rows, labelColumns, dateCells) {
+  const dayColumns = { left: dateCells[0].left, right: dateCells.at(-1).right };
+  const isNewDate = (cell) => cell.date?.hasNote === false && cell.top > dateCells[0].top;
+  const hasLabel = (row) => sliceRow(row, labelColumns).some((cell) => cell.label);
+  const endIndex = rows.findIndex((row) => !hasLabel(row) && sliceRow(row, dayColumns).some(isNewDate));
+  return endIndex === -1 ? rows : rows.slice(0, endIndex);
+}
+
 /** A grid's body runs to its last slot, and on to the first blank row, note, title or period of another table. */
 function listBodyRows(rowsBelow, slots, labelColumns) {
+  const spansGrid = (cell) => cell.left <= labelColumns.right && cell.right > labelColumns.right;
   const endsBody = (row) =>
-    row.cells.some((cell) => cell.top === row.top && isNoteOrTitle(cell)) ||
-    listPeriodCells(row, labelColumns).length > 0;
+    listPeriodCells(row, labelColumns).length > 0 ||
+    row.cells.some((cell) => cell.top === row.top && (isNoteOrTitle(cell) || spansGrid(cell)));
   let { bottom } = slots.at(-1);
   for (const row of rowsBelow) {
     if (row.top === bottom + 1 && !endsBody(row)) bottom += 1;
@@ -63,7 +74,7 @@ function createDay(dateCell, { bodyRows, adjacentRows, slots }) {
 function listGrids(rows) {
   const headers = findHeaders(rows);
   return headers.flatMap(({ rowIndex, labelColumns, dateCells }, headerIndex) => {
-    const rowsBelow = listRowsBelow(rows, headers, headerIndex);
+    const rowsBelow = cutAtNextDates(listRowsBelow(rows, headers, headerIndex), labelColumns, dateCells);
     const slots = findSlots(rowsBelow, labelColumns);
     if (slots.length === 0) return [];
 
@@ -95,17 +106,24 @@ function scanCells(cells) {
   };
 }
 
+/** Scans the transposed sheet too, unless the upright one clearly has a grid, and keeps the scan with more days. */
+function scanBestOrientation(cells) {
+  const upright = scanCells(cells);
+  if (upright.grids.some((grid) => grid.days.length > 2)) return upright;
+  const transposed = scanCells(transposeCells(cells));
+  return transposed.dayCount > upright.dayCount ? transposed : upright;
+}
+
 /**
- * Returns `{ name, grids, dayCount, cellsWithoutDate, cellsWithoutPeriod, otherCells }` for `sheet`, in the
- * orientation that has more days.
+ * Returns `{ name, searchName, grids, dayCount, cellsWithoutDate, cellsWithoutPeriod, otherCells }` for `sheet`.
  * A grid has `slots` (see `findSlots`) and `days`. A day is `{ dateCell, weekdayIndex, detailColumns, cells }`, where
  * `weekdayIndex` is the printed weekday or null. `otherCells` are titles, headers and notes.
  */
 export function findGrids(sheet) {
   const cells = listCells(sheet);
-  const upright = scanCells(cells);
-  if (upright.grids.some((grid) => grid.days.length > 2)) return { name: sheet.name, ...upright };
-
-  const transposed = scanCells(transposeCells(cells));
-  return { name: sheet.name, ...(transposed.dayCount > upright.dayCount ? transposed : upright) };
+  const searchName = normalizeText(sheet.name).toLowerCase();
+  const scan = { name: sheet.name, searchName, ...scanBestOrientation(cells) };
+  // A sheet that is named for a week is part of the term even when its dates are unreadable.
+  const isUnreadWeek = scan.grids.length === 0 && hasWeekNumber(searchName);
+  return isUnreadWeek ? { ...scan, cellsWithoutDate: listCellsWithoutGrid(buildRows(cells)) } : scan;
 }

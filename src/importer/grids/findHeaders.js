@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK } from '../../timetable/dates';
 import { countDaysForward } from '../dates/monthDays';
+import { findSlots } from './findSlots';
 import { parseDayAfter } from './parseDateText';
 import { listPeriodCells, sliceRow } from './sheetCells';
 
@@ -7,6 +8,8 @@ import { listPeriodCells, sliceRow } from './sheetCells';
 const MAX_ROWS_TO_FIRST_PERIOD = 6;
 // A period number, a start time, a dash and an end time.
 const MAX_LABEL_COLUMN_COUNT = 4;
+// A first week can leave the columns of its first days without dates.
+const MAX_COLUMNS_TO_FIRST_DATE = 20;
 
 function listDateCells(row) {
   const dateCells = [];
@@ -19,13 +22,17 @@ function listDateCells(row) {
   return dateCells;
 }
 
+function listNextRows(rows, rowIndex) {
+  return rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ROWS_TO_FIRST_PERIOD);
+}
+
 /** Returns the first row below rows[rowIndex] that has a period label within `columns`, or null. */
-function findFirstPeriodRow(rows, rowIndex, columns, dateCount) {
-  for (const row of rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ROWS_TO_FIRST_PERIOD)) {
+function findFirstPeriodRow(rows, rowIndex, columns) {
+  for (const row of listNextRows(rows, rowIndex)) {
     const periodCells = listPeriodCells(row, columns);
     // A bare number beside another row of dates is a week number or a row number.
     const hasExplicitLabel = periodCells.some((cell) => !cell.label.isBareNumber);
-    if (!hasExplicitLabel && listDateCells(row).length >= dateCount) return null;
+    if (!hasExplicitLabel && row.dateCells.length >= rows[rowIndex].dateCells.length) return null;
     if (periodCells.length > 0) return row;
   }
   return null;
@@ -33,12 +40,11 @@ function findFirstPeriodRow(rows, rowIndex, columns, dateCount) {
 
 /** Splits the dates of rows[rowIndex] into one candidate header for each set of period labels between them. */
 function listCandidates(rows, rowIndex) {
-  const dateCells = listDateCells(rows[rowIndex]);
   const candidates = [];
   let gapLeft = 0;
-  for (const cell of dateCells) {
-    const gap = { left: gapLeft, right: cell.left - 1 };
-    const firstPeriodRow = gap.left <= gap.right ? findFirstPeriodRow(rows, rowIndex, gap, dateCells.length) : null;
+  for (const cell of rows[rowIndex].dateCells) {
+    const gap = { left: Math.max(gapLeft, cell.left - MAX_COLUMNS_TO_FIRST_DATE), right: cell.left - 1 };
+    const firstPeriodRow = gap.left <= gap.right ? findFirstPeriodRow(rows, rowIndex, gap) : null;
     if (firstPeriodRow) {
       const labelColumn = listPeriodCells(firstPeriodRow, gap).at(-1).left;
       const labelColumns = { left: Math.max(gap.left, labelColumn - MAX_LABEL_COLUMN_COUNT + 1), right: gap.right };
@@ -52,14 +58,15 @@ function listCandidates(rows, rowIndex) {
 }
 
 /** True for session text that has the form of a date, such as '3/10 보강' or the section number '1-2'. */
-function isSessionText(row, { labelColumns, firstPeriodRow, dateCells }) {
-  const ownLabels = sliceRow(row, labelColumns).filter((cell) => cell.label);
+function isSessionText(rows, { rowIndex, labelColumns, dateCells }) {
+  const ownLabels = sliceRow(rows[rowIndex], labelColumns).filter((cell) => cell.label);
   if (ownLabels.some(({ label }) => !label.isBareNumber)) return true;
   if (dateCells.length === 1 && dateCells[0].date.hasNote) return true;
   if (dateCells.length > 1 && ownLabels.length === 0) return false;
 
-  const numberCell = listPeriodCells(firstPeriodRow, labelColumns).findLast(({ label }) => label.period !== null);
-  return numberCell?.label.period > 1;
+  // A single date, or dates beside a bare number, are a header only above the first period of a day.
+  const [firstSlot] = findSlots(listNextRows(rows, rowIndex), labelColumns);
+  return !firstSlot || firstSlot.period > 1;
 }
 
 /** In a list with one session per row, a period or a time follows each date. In a grid, a session does. */
@@ -88,10 +95,11 @@ function hasDayColumns({ labelColumns, firstPeriodRow, dateCells }) {
  * and to its left, in reading order. `labelColumn` is the last column with a label for the first period, and
  * `labelColumns` is the `{ left, right }` range in which any period can have one.
  */
-export function findHeaders(rows) {
-  return rows.flatMap((row, rowIndex) =>
+export function findHeaders(sheetRows) {
+  const rows = sheetRows.map((row) => ({ ...row, dateCells: listDateCells(row) }));
+  return rows.flatMap((_, rowIndex) =>
     listCandidates(rows, rowIndex).filter(
-      (header) => hasDayColumns(header) && !isSessionText(row, header) && !isSessionList(header),
+      (header) => hasDayColumns(header) && !isSessionText(rows, header) && !isSessionList(header),
     ),
   );
 }

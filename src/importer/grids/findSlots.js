@@ -5,6 +5,9 @@ import { sliceRow } from './sheetCells';
 
 const EARLIEST_START = 6 * MINUTES_PER_HOUR;
 const EARLIEST_REGULAR_START = 8 * MINUTES_PER_HOUR;
+const LATEST_START = 22 * MINUTES_PER_HOUR;
+// Bare numbers that start this high are hours of the day.
+const MIN_BARE_HOUR = 8;
 // The numbering may skip the lunch hour.
 const MAX_BARE_NUMBER_STEP = 2;
 
@@ -56,7 +59,7 @@ function joinTimeRows(labels) {
 /** Converts a start time that may be on the 12-hour clock. `previous` is the last slot with a time, if any. */
 function resolveStart(time, previous) {
   if (time < EARLIEST_START) return time + HALF_DAY_MINUTES;
-  if (!previous || time >= previous.start || time >= HALF_DAY_MINUTES) return time;
+  if (!previous || time >= previous.start || time + HALF_DAY_MINUTES >= LATEST_START) return time;
   const followsPrevious = time + HALF_DAY_MINUTES <= (previous.end ?? previous.start) + MINUTES_PER_HOUR;
   return time < EARLIEST_REGULAR_START || followsPrevious ? time + HALF_DAY_MINUTES : time;
 }
@@ -106,6 +109,7 @@ function listSlots(labels) {
  */
 export function findSlots(rows, labelColumns) {
   const slots = listSlots(joinTimeRows(listLabels(rows, labelColumns)));
+  if (slots[0]?.isBareNumber && slots[0].period >= MIN_BARE_HOUR) return [];
   const isNumbered = slots.some((slot) => slot.period !== null);
   return isNumbered ? slots : slots.map((slot, index) => ({ ...slot, period: index + 1 }));
 }

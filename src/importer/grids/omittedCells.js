@@ -12,9 +12,7 @@ function createLabelTest(grids) {
   return ({ label, left }) => label !== null && labelColumns.has(left) && (hasBareNumbers || !label.isBareNumber);
 }
 
-/** Returns the text to the right of a period label and under no date, as in a week whose header is unreadable. */
-export function listCellsWithoutDate(rows, grids, datedCells) {
-  const isLabel = createLabelTest(grids);
+function listCellsAfterLabels(rows, isLabel, datedCells) {
   const omittedCells = rows.flatMap(({ top, cells }) => {
     const labelIndex = cells.findIndex(isLabel);
     if (labelIndex === -1) return [];
@@ -23,6 +21,16 @@ export function listCellsWithoutDate(rows, grids, datedCells) {
       .filter((cell) => !datedCells.has(cell) && !isAxisCell(cell) && (cell.top === top || !isNoteOrTitle(cell)));
   });
   return [...new Set(omittedCells)];
+}
+
+/** Returns the text to the right of a period label and under no date, as in a week whose header is unreadable. */
+export function listCellsWithoutDate(rows, grids, datedCells) {
+  return listCellsAfterLabels(rows, createLabelTest(grids), datedCells);
+}
+
+/** Returns the text to the right of any period label, for a sheet with no grid. */
+export function listCellsWithoutGrid(rows) {
+  return listCellsAfterLabels(rows, (cell) => cell.label !== null, new Set());
 }
 
 /** Returns the text under each row of dates that has no period labels, down to the next row of dates. */

@@ -17,6 +17,7 @@ const BARE_NUMBER = /^\(?\d+[.)]?$/;
 const SEVERAL_NUMBERS = /\d\D+\d/;
 const RANGE_WITHOUT_COLONS = /\b(\d\d?)\.?([0-5]\d) ?[-~–] ?(\d\d?)\.?([0-5]\d)\b/;
 const HOUR_RANGE_START = /(^|[ (])(\d\d?) ?[-~–] ?(?=\d\d?시)/;
+const DURATION = /\(\d+ ?(?:분|min)\)/;
 const PERIOD_RANGE = /^(\d\d?) ?[-~–,] ?\d\d?(?= ?교시)/;
 
 /**
@@ -29,7 +30,8 @@ export function parsePeriodLabel(searchText) {
     searchText
       .replace(RANGE_WITHOUT_COLONS, '$1:$2-$3:$4')
       .replace(HOUR_RANGE_START, '$1$2시-')
-      .replace(PERIOD_RANGE, '$1'),
+      .replace(PERIOD_RANGE, '$1')
+      .replace(DURATION, ''),
   );
   const match = LABEL.exec(remainder.replace(PUNCTUATION, ''));
   if (!match || SEVERAL_NUMBERS.test(remainder)) return null;
