@@ -1,6 +1,15 @@
 // The Korean honorific is appended only to a bare Korean name: not to "김교수" or "Dr. Lee".
 const BARE_KOREAN_NAME_PATTERN = /^[가-힣]+(?<!교수|교수님)[A-Za-z]?$/;
 
+/** Joins the `parts` that are present. */
+export function joinParts(parts, separator = ', ') {
+  return parts.filter(Boolean).join(separator);
+}
+
+export function formatWeekRange({ startDate, endDate }, { formatDate }) {
+  return `${formatDate(startDate, 'numeric')}–${formatDate(endDate, 'numeric')}`;
+}
+
 export function formatProfessor(name, { getText }) {
   return BARE_KOREAN_NAME_PATTERN.test(name) ? getText('session.professorName', { name }) : name;
 }
@@ -21,6 +30,6 @@ export function formatTermRange({ termStart, termEnd }, { formatDate }) {
 }
 
 /** Appends the time range to `dateText`, unless the exam has no known time. */
-export function formatExamSchedule(exam, session, dateText) {
-  return exam.startTime === null ? dateText : `${dateText} · ${formatTimeRange(session)}`;
+export function formatExamSchedule(exam, session, dateText, separator = ' · ') {
+  return joinParts([dateText, exam.startTime && formatTimeRange(session)], separator);
 }

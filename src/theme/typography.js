@@ -16,7 +16,7 @@ function createSerifStyle(fontSize, lineHeight) {
 }
 
 const ENGLISH_TEXT_STYLES = {
-  heroNumber: createSerifStyle(68, 76),
+  heroNumber: createSerifStyle(68, 80),
   largeNumber: createSerifStyle(38, 44),
   number: createSerifStyle(23, 28),
   screenTitle: createSerifStyle(34, 40),

@@ -1,11 +1,12 @@
+import { joinParts } from '../i18n/formatters';
 import { addDays, createLocalInstant } from './dates';
 import { groupItems } from './groupItems';
 
 /** The body names the date, because Android can deliver a reminder late. */
 function formatBody(exams, { formatDate }) {
   const dateText = formatDate(exams[0].date, 'long');
-  if (exams.length === 1) return [dateText, exams[0].startTime].filter(Boolean).join(' · ');
-  const examLines = exams.map((exam) => [exam.startTime, exam.title].filter(Boolean).join(' '));
+  if (exams.length === 1) return joinParts([dateText, exams[0].startTime], ' · ');
+  const examLines = exams.map((exam) => joinParts([exam.startTime, exam.title], ' '));
   return [dateText, ...examLines].join('\n');
 }
 

@@ -31,9 +31,6 @@ function createPalette(colors) {
 /** Colors by scheme. The `tone` of a view model is 'surface', 'inverse' or 'examDay'. */
 export const PALETTES = { light: createPalette(COLORS.light), dark: createPalette(COLORS.dark) };
 
-/** The colors of assets/icon.svg. */
-export const LOGO_COLORS = { ivory: COLORS.light.onInverse, gold: COLORS.light.countdownText, coral: '#E0674A' };
-
 /** Font sizes by `settings.textSize`. */
 export const FONT_SIZES = {
   s: { title: 13, row: 12, caption: 11, cell: 8 },

@@ -1,5 +1,6 @@
 // Drives the whole app through its screens, with fake services and fake timers. Import this before any app module.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import { clock } from '../../src/services/clock';
 import { TimePicker } from '../../src/services/TimePicker';
@@ -10,6 +11,9 @@ import { createFakeServices } from '../fakes/services';
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 const ANIMATION_MILLISECONDS = 600;
+
+// React Native's Jest preset reports a system text scale of 2.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2026-03-09T10:20') });

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import {
   failServiceMethod,
   launchWithCells,
@@ -16,9 +15,6 @@ const CELLS = [
   { date: '2026-03-13', text: 'Pharmacology exam' },
   { date: '2026-03-27', text: 'Renal exam' },
 ];
-
-// React Native's Jest preset reports a system text scale of 2.
-Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 async function launchOnSettings() {
   const services = await launchWithCells(CELLS);

@@ -18,7 +18,7 @@ function RowContent({ title, titleVariant = 'body', titleColor = 'text', childre
 /** A row that is not a control itself, so that a control among its `children` keeps its own accessibility role. */
 export function StaticRow({ leading, ...contentProps }) {
   return (
-    <View style={[styles.row, styles.staticRow]}>
+    <View style={styles.row}>
       {leading}
       <View style={styles.content}>
         <RowContent {...contentProps} />
@@ -59,10 +59,9 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     minHeight: 53,
     marginVertical: 0,
-    paddingVertical: 8,
+    paddingVertical: 9,
     paddingHorizontal: SPACING.card,
   },
-  staticRow: { paddingVertical: 4 },
   content: { flex: 1, flexBasis: 0, paddingLeft: 0 },
   wrappingContent: {
     flexDirection: 'row',
@@ -70,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
+    rowGap: 2,
   },
   title: { flexShrink: 1 },
 });

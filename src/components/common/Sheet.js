@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 const ANIMATION_MILLISECONDS = 240;
@@ -69,7 +69,7 @@ export function Sheet({ sheet, title, message, children }) {
       onModalHide={handleHidden}
     >
       <View
-        style={[styles.sheet, { backgroundColor: colors.surface, maxHeight: height - top - MIN_TOUCH_SIZE }]}
+        style={[styles.sheet, { backgroundColor: colors.surface, maxHeight: height - top - SPACING.screen }]}
         onAccessibilityEscape={closeSheet}
       >
         <View style={[styles.handle, { backgroundColor: colors.surfaceInset }]} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { formatExamSchedule } from '../../i18n/formatters';
+import { formatExamSchedule, joinParts } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
@@ -35,7 +35,7 @@ export function ExamRow({ exam, session, today, onPress }) {
   const isCompact = useIsCompactLayout();
   const daysLeft = countDaysLeft(exam, today);
   const countdown = isUpcoming(exam, today) ? formatCountdown(daysLeft) : null;
-  const label = [exam.title, formatExamSchedule(exam, session, formatDate(exam.date, 'long')), countdown];
+  const label = joinParts([exam.title, formatExamSchedule(exam, session, formatDate(exam.date, 'long')), countdown]);
   const countdownText = countdown && (
     <AppText variant="number" color={daysLeft === 0 ? 'exam' : 'text'}>
       {countdown}
@@ -43,7 +43,7 @@ export function ExamRow({ exam, session, today, onPress }) {
   );
 
   return (
-    <Touchable label={label.filter(Boolean).join(', ')} style={styles.row} onPress={() => onPress(session)}>
+    <Touchable label={label} style={styles.row} onPress={() => onPress(session)}>
       <DateTile date={exam.date} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={countdown ? 'text' : 'textSecondary'}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useReminderStatus } from '../../context/SyncContext';
 import { useCurrentTime } from '../../hooks/useClock';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatExamSchedule } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getCountdownTokens } from '../../theme/countdownTokens';
@@ -46,10 +47,16 @@ function ReminderLine({ exam, today, color }) {
 
 export function NextExamCard({ exam, session, today, onPress }) {
   const translator = useTranslator();
+  const isCompact = useIsCompactLayout();
   const daysLeft = countDaysLeft(exam, today);
   const tokens = getCountdownTokens(daysLeft);
   const countdown = formatCountdown(daysLeft);
-  const schedule = formatExamSchedule(exam, session, translator.formatDate(exam.date, 'long'));
+  const schedule = formatExamSchedule(
+    exam,
+    session,
+    translator.formatDate(exam.date, 'long'),
+    isCompact ? '\n' : ' · ',
+  );
 
   return (
     <Card fill={tokens.fill} style={styles.card}>

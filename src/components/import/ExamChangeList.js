@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
@@ -15,7 +16,7 @@ function formatChangeDates({ oldExam, newExam }, formatDate) {
   const hasTimeChanged = oldExam && newExam && oldExam.startTime !== newExam.startTime;
   return [oldExam, newExam]
     .filter(Boolean)
-    .map((exam) => [formatDate(exam.date, 'compact'), hasTimeChanged && exam.startTime].filter(Boolean).join(' '))
+    .map((exam) => joinParts([formatDate(exam.date, 'compact'), hasTimeChanged && exam.startTime], ' '))
     .join(' → ');
 }
 

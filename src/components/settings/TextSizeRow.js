@@ -48,7 +48,7 @@ export function TextSizeRow({ textSize, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', paddingHorizontal: 3 },
+  group: { flexDirection: 'row', marginVertical: -3, paddingHorizontal: 3 },
   track: { position: 'absolute', top: 4, right: 0, bottom: 4, left: 0, borderRadius: 12 },
   target: { minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   segment: { height: 30, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 9, borderRadius: 9 },

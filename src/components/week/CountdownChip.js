@@ -22,7 +22,12 @@ export function CountdownChip({ title, daysLeft }) {
       >
         {title}
       </AppText>
-      <AppText variant="secondaryStrong" color={tokens.count} maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
+      <AppText
+        variant="secondaryStrong"
+        color={tokens.count}
+        style={styles.count}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+      >
         {formatCountdown(daysLeft)}
       </AppText>
     </View>
@@ -39,4 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.capsule,
   },
   title: { flexShrink: 1 },
+  count: { flexShrink: 0 },
 });

@@ -1,45 +1,53 @@
 import { Text } from 'react-native';
 import { FONTS } from '../../theme/tokens';
-import { addBreakHints, countLines, getLineHeight } from './cellText';
+import { layoutCellText } from './cellText';
 import { SessionSurface } from './SessionSurface';
+
+function TextLine({ text, ...style }) {
+  return (
+    <Text allowFontScaling={false} numberOfLines={1} style={{ includeFontPadding: false, ...style }}>
+      {text}
+    </Text>
+  );
+}
 
 /** Draws a session at `width` × `height`. `fontSize` already includes the system text scale. */
 export function SessionBlock({ session, professorColor, showProfessor, fontSize, width, height }) {
+  const { title, kind } = session;
   const professor = showProfessor ? session.professor : null;
+  const { titleLines, titleFontSize, professorFontSize, lineHeight } = layoutCellText(
+    { title, professor },
+    { width, height, fontSize },
+  );
+  const titleFont = kind === 'other' ? FONTS.regular : FONTS.semibold;
 
   function renderText(color) {
-    const textStyle = { color, lineHeight: getLineHeight(fontSize), includeFontPadding: false };
     return (
       <>
-        <Text
-          allowFontScaling={false}
-          android_hyphenationFrequency="normal"
-          lineBreakStrategyIOS="hangul-word"
-          numberOfLines={countLines(height, fontSize) - (professor ? 1 : 0)}
-          style={[textStyle, { fontSize, fontFamily: session.kind === 'other' ? FONTS.regular : FONTS.semibold }]}
-        >
-          {addBreakHints(session.title, width, fontSize)}
-        </Text>
+        {titleLines.map((line, index) => (
+          <TextLine
+            key={index}
+            text={line}
+            fontFamily={titleFont}
+            fontSize={titleFontSize}
+            lineHeight={lineHeight}
+            color={color}
+          />
+        ))}
         {professor && (
-          <Text
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={[textStyle, { fontSize: fontSize - 1, fontFamily: FONTS.regular }]}
-          >
-            {professor}
-          </Text>
+          <TextLine
+            text={professor}
+            fontFamily={FONTS.regular}
+            fontSize={professorFontSize}
+            lineHeight={lineHeight}
+            color={color}
+          />
         )}
       </>
     );
   }
 
   return (
-    <SessionSurface
-      kind={session.kind}
-      professorColor={professorColor}
-      width={width}
-      height={height}
-      renderText={renderText}
-    />
+    <SessionSurface kind={kind} professorColor={professorColor} width={width} height={height} renderText={renderText} />
   );
 }

@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
   surface: {
     paddingTop: CELL_PADDING.top,
     paddingLeft: CELL_PADDING.left,
-    paddingRight: CELL_PADDING.right,
     borderRadius: RADII.cell,
     overflow: 'hidden',
   },

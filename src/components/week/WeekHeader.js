@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { formatWeekRange } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { MAX_FONT_SCALES } from '../../theme/typography';
@@ -24,11 +25,11 @@ function NextExamButton({ exam, today }) {
 }
 
 export function WeekHeader({ week, exams, today }) {
-  const { getText, formatDate } = useTranslator();
+  const translator = useTranslator();
   const isCompact = useIsCompactLayout();
   const nextExam = findNextExam(exams, today);
-  const title = getText('week.title', { weekNumber: week.weekNumber });
-  const dateRange = `${formatDate(week.startDate, 'numeric')}–${formatDate(week.endDate, 'numeric')}`;
+  const title = translator.getText('week.title', { weekNumber: week.weekNumber });
+  const dateRange = formatWeekRange(week, translator);
 
   return (
     <View style={styles.header}>

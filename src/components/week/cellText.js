@@ -1,15 +1,14 @@
-import { hyphenateText } from '../../i18n/hyphenateText';
+import { fitFontSize, fitFontSizeToSyllables, wrapText } from '../../theme/textLayout';
 
 export const CELL_PADDING = { top: 5, bottom: 1, left: 4, right: 2 };
 
 const LINE_HEIGHT_RATIO = 1.24;
 const MIN_LINE_COUNT = 3;
-// An upper estimate of the average width of a Latin letter, relative to the font size.
-const LETTER_WIDTH_RATIO = 0.62;
-const HANGUL_SYLLABLE_BOUNDARY_PATTERN = /(?<=[가-힣0-9])(?=[가-힣])/g;
-const WORD_JOINER = '\u2060';
+const MIN_FONT_SIZE = 7.5;
+// A line holds at least a Korean name of three syllables.
+const MIN_LINE_EMS = 3.3;
 
-export function getLineHeight(fontSize) {
+function getLineHeight(fontSize) {
   return Math.round(fontSize * LINE_HEIGHT_RATIO);
 }
 
@@ -18,16 +17,22 @@ export function getMinCellHeight(fontSize) {
   return CELL_PADDING.top + MIN_LINE_COUNT * getLineHeight(fontSize) + CELL_PADDING.bottom;
 }
 
-/** Returns how many whole lines of text fit in a cell of `height`. */
-export function countLines(height, fontSize) {
-  return Math.floor((height - CELL_PADDING.top - CELL_PADDING.bottom) / getLineHeight(fontSize));
-}
-
 /**
- * Marks where `title` may break in a cell of `width`: soft hyphens in a Latin word that may not fit on one line, and
- * word joiners inside Korean words, which Android would otherwise break at any syllable.
+ * Returns `{ titleLines, titleFontSize, professorFontSize, lineHeight }` for a cell of `width` × `height`.
+ * Only whole lines are used, and `professor`, unless it is null, keeps one. A narrow cell reduces `fontSize`.
  */
-export function addBreakHints(title, width, fontSize) {
-  const lettersPerLine = Math.floor((width - CELL_PADDING.left - CELL_PADDING.right) / (fontSize * LETTER_WIDTH_RATIO));
-  return hyphenateText(title, lettersPerLine + 1).replace(HANGUL_SYLLABLE_BOUNDARY_PATTERN, WORD_JOINER);
+export function layoutCellText({ title, professor }, { width, height, fontSize }) {
+  const textWidth = width - CELL_PADDING.left - CELL_PADDING.right;
+  const maxFontSize = Math.min(fontSize, textWidth / MIN_LINE_EMS);
+  const titleFontSize = Math.max(MIN_FONT_SIZE, fitFontSizeToSyllables(title, maxFontSize, textWidth));
+  const lineHeight = getLineHeight(titleFontSize);
+  const lineCount = Math.floor((height - CELL_PADDING.top - CELL_PADDING.bottom) / lineHeight);
+  const maxLines = professor ? lineCount - 1 : lineCount;
+
+  return {
+    titleLines: wrapText(title, { fontSize: titleFontSize, width: textWidth, maxLines }),
+    titleFontSize,
+    professorFontSize: professor && Math.max(MIN_FONT_SIZE, fitFontSize(professor, titleFontSize - 1, textWidth)),
+    lineHeight,
+  };
 }

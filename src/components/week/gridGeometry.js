@@ -4,7 +4,7 @@ import { getMinCellHeight } from './cellText';
 
 export const PERIOD_COLUMN_WIDTH = 32;
 const GRID_END_PADDING = 4;
-const CELL_GAP = 2;
+export const CELL_GAP = 2;
 const MEAL_GAP = 10;
 
 /** Adds `left` and `width` to each column. */
@@ -43,10 +43,10 @@ export function getCellFrame({ rowIndex, rowSpan, laneIndex, laneCount }, positi
   const lastRow = positionedRows[rowIndex + rowSpan - 1];
   const laneWidth = positionedColumn.width / laneCount;
   return {
-    left: positionedColumn.left + laneIndex * laneWidth + CELL_GAP / 2,
-    top: firstRow.top + CELL_GAP / 2,
-    width: laneWidth - CELL_GAP,
-    height: lastRow.top + lastRow.height - firstRow.top - CELL_GAP,
+    left: positionedColumn.left + laneIndex * laneWidth,
+    top: firstRow.top,
+    width: laneWidth,
+    height: lastRow.top + lastRow.height - firstRow.top,
   };
 }
 

@@ -1,9 +1,9 @@
 import { FlexWidget } from 'react-native-android-widget';
+import { fitFontSize, LINE_HEIGHT_EMS, wrapText } from '../../theme/textLayout';
 import { FONT_SIZES, PALETTES } from '../theme';
 import { Logo } from './Logo';
 import { getScale } from './sizes';
 import { StyledText, WrappedText } from './StyledText';
-import { fitFontSize, LINE_HEIGHT_EMS, wrapText } from './textLayout';
 import { WidgetRoot } from './WidgetRoot';
 
 const DESIGN_SIZE = { width: 158, height: 158 };

@@ -1,6 +1,6 @@
 import { TextWidget } from 'react-native-android-widget';
+import { wrapText } from '../../theme/textLayout';
 import { FONTS } from '../../theme/tokens';
-import { wrapText } from './textLayout';
 
 /** The font padding, in ems, that a TextView adds above the ascent and below the descent. */
 const SANS_PADDING = { top: 0.12, bottom: 0.06 };

@@ -1,11 +1,11 @@
 import { FlexWidget } from 'react-native-android-widget';
+import { estimateTextWidth, fitFontSize, LINE_HEIGHT_EMS } from '../../theme/textLayout';
 import { FONT_SIZES, PALETTES, TODAY_LIST } from '../theme';
 import { getRowAreaHeight } from '../viewModels/todayList';
 import { MessageWidget } from './MessageWidget';
 import { SessionBox } from './SessionBox';
 import { getScale } from './sizes';
 import { StyledText, WrappedText } from './StyledText';
-import { estimateTextWidth, fitFontSize, LINE_HEIGHT_EMS } from './textLayout';
 import { WidgetRoot } from './WidgetRoot';
 
 const DESIGN_SIZE = { width: 338, height: 158 };

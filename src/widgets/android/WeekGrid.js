@@ -1,8 +1,8 @@
 import { FlexWidget, OverlapWidget } from 'react-native-android-widget';
+import { fitFontSizeToSyllables, LINE_HEIGHT_EMS } from '../../theme/textLayout';
 import { GRID_UNITS, PALETTES, WEEK_CELL } from '../theme';
 import { SessionBox } from './SessionBox';
 import { StyledText, WrappedText } from './StyledText';
-import { LINE_HEIGHT_EMS } from './textLayout';
 
 export const PERIOD_LABEL_WIDTH = 14;
 const PERIOD_FONT_SIZE = 8.5;
@@ -49,7 +49,9 @@ function SessionCell({ cell, sessionStyle, gridSize, scheme, maxFontSize }) {
   const paddingLeft = isNarrow ? 1.5 : 3;
   const paddingTop = size.height < SHORT_CELL_HEIGHT ? topLineHeight : 3.5;
   const textHeight = size.height - paddingTop;
-  const fontSize = Math.min(isNarrow ? narrowFontSize : maxFontSize, textHeight / LINE_HEIGHT_EMS);
+  const textWidth = size.width - paddingLeft - 1;
+  const syllableFontSize = Math.max(narrowFontSize, fitFontSizeToSyllables(cell.title, maxFontSize, textWidth));
+  const fontSize = Math.min(isNarrow ? narrowFontSize : syllableFontSize, textHeight / LINE_HEIGHT_EMS);
   const maxLines = Math.max(1, Math.floor(textHeight / (fontSize * LINE_HEIGHT_EMS)));
 
   return (
@@ -64,7 +66,7 @@ function SessionCell({ cell, sessionStyle, gridSize, scheme, maxFontSize }) {
       <FlexWidget style={{ ...size, paddingLeft, paddingTop }}>
         <WrappedText
           text={cell.title}
-          width={size.width - paddingLeft - 1}
+          width={textWidth}
           size={fontSize}
           color={sessionStyle[scheme].text}
           font="semibold"

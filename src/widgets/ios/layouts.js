@@ -2,7 +2,8 @@
 // evaluates in a JavaScript context of its own. Such a function can use its parameters and unaliased @expo/ui names,
 // and nothing else from its module. It cannot contain a backslash, or syntax that Babel compiles to a helper call
 // (array destructuring, spread, rest).
-import { DECORATION_ALPHAS, FONT_SIZES, GRID_UNITS, LOGO_COLORS, PALETTES, TODAY_LIST, WEEK_CELL } from '../theme';
+import { LOGO_COLORS } from '../../theme/logo';
+import { DECORATION_ALPHAS, FONT_SIZES, GRID_UNITS, PALETTES, TODAY_LIST, WEEK_CELL } from '../theme';
 import { CountdownWidget } from './CountdownWidget';
 import { createBaseParts } from './createBaseParts';
 import { createMessageParts } from './createMessageParts';

@@ -24,7 +24,6 @@ function buildStyle(kind, professorColor) {
 /** Returns the input of the view model functions. Its caches are shared by all entries of the iOS timelines. */
 export function createWidgetContext({ timetable, professorColors, settings, language }) {
   const { getText, formatDate } = createTranslator(language);
-  const getTextByJson = memoize((json) => getText(...JSON.parse(json)));
   const getDateFormatter = memoize((formatName) => memoize((date) => formatDate(date, formatName)));
   const getProfessorColor = memoize((professor) => findProfessorColor(professorColors, professor));
   const getStyleBuilder = memoize((kind) => memoize((professorColor) => buildStyle(kind, professorColor)));
@@ -33,7 +32,7 @@ export function createWidgetContext({ timetable, professorColors, settings, lang
     timetable,
     settings,
     weeks: listWeeks(timetable),
-    getText: (key, values = {}) => getTextByJson(JSON.stringify([key, values])),
+    getText,
     formatDate: (date, formatName) => getDateFormatter(formatName)(date),
     getStyle,
     getSnapshot: memoize((date) => buildWidgetSnapshot(timetable, createLocalInstant(date))),

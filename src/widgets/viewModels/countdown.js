@@ -1,8 +1,8 @@
+import { joinParts } from '../../i18n/formatters';
 import { EXAMS_URL } from '../../navigation/links';
 import { getLocalDate } from '../../timetable/dates';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
-import { joinParts } from './text';
 
 function buildExamDayLabels({ getText }, sameDayExams) {
   const otherCount = sameDayExams.length - 1;

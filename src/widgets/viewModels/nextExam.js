@@ -1,5 +1,6 @@
+import { joinParts } from '../../i18n/formatters';
 import { formatCountdown } from '../../timetable/countdown';
-import { joinParts, truncateText } from './text';
+import { truncateText } from './truncateText';
 
 /** `nextExam` is the field of a widget snapshot. */
 export function buildExamSummary(nextExam) {

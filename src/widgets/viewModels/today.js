@@ -1,11 +1,12 @@
+import { joinParts } from '../../i18n/formatters';
 import { createWeekUrl } from '../../navigation/links';
 import { addDays, getDayOfMonth, getLocalDate, getLocalTime } from '../../timetable/dates';
 import { countClasses } from '../../timetable/sessions';
 import { sliceSessions } from '../snapshot';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
-import { joinParts, truncateText } from './text';
 import { isExam, partitionSessions } from './todayList';
+import { truncateText } from './truncateText';
 
 function isClassOrExam(session) {
   return session.kind !== 'other';

@@ -1,10 +1,11 @@
+import { formatWeekRange, joinParts } from '../../i18n/formatters';
 import { createWeekUrl } from '../../navigation/links';
 import { addDays, DAYS_PER_WEEK, getDayOfMonth, getLocalDate } from '../../timetable/dates';
 import { countClasses } from '../../timetable/sessions';
 import { isDateInWeek } from '../../timetable/weeks';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
-import { joinParts, truncateText } from './text';
+import { truncateText } from './truncateText';
 
 /** Returns the first week that is not over on `date`, or null. A week with no Sunday session is over on Sunday. */
 export function findDisplayedWeek(weeks, date) {
@@ -36,7 +37,7 @@ function describeSessions({ timetable, getText, formatDate }, week) {
  * countdown and the "Next week" title.
  */
 export function buildWeekViewModel(context, instant, { isRedrawnDaily }) {
-  const { settings, weeks, getText, formatDate, getSnapshot, getWeekGrid } = context;
+  const { settings, weeks, getText, getSnapshot, getWeekGrid } = context;
   const today = getLocalDate(instant);
   const week = findDisplayedWeek(weeks, today);
   if (!week) return buildMessageViewModel(context, 'termOver');
@@ -44,7 +45,7 @@ export function buildWeekViewModel(context, instant, { isRedrawnDaily }) {
   const nextExam = isRedrawnDaily ? getSnapshot(today).nextExam : null;
   const isNextWeek = isRedrawnDaily && isDateInWeek(week, addDays(today, DAYS_PER_WEEK));
   const title = isNextWeek ? getText('widgets.week.next') : getText('week.title', { weekNumber: week.weekNumber });
-  const dateRange = `${formatDate(week.startDate, 'numeric')}–${formatDate(week.endDate, 'numeric')}`;
+  const dateRange = formatWeekRange(week, context);
   const emptyLabel = week.sessions.length === 0 ? getText('week.empty') : undefined;
   const { columns, periods, cells, styles } = getWeekGrid(week);
   const days = columns.map((column) => buildDayHeader(context, column, isRedrawnDaily && column.date === today));

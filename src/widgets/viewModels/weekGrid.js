@@ -1,6 +1,6 @@
 import { buildWeekLayout } from '../../timetable/weekLayout';
 import { GRID_UNITS } from '../theme';
-import { truncateText } from './text';
+import { truncateText } from './truncateText';
 
 const MEAL_GAP_WEIGHT = 0.15;
 

@@ -22,10 +22,10 @@ test('the frame of a cell covers its lane and its rows, the meal gap included', 
   const cell = { rowIndex: 0, rowSpan: 2, laneIndex: 1, laneCount: 2 };
 
   expect(getCellFrame(cell, { left: 30, width: 80 }, POSITIONED_ROWS)).toEqual({
-    left: 71,
-    top: 1,
-    width: 38,
-    height: 208,
+    left: 70,
+    top: 0,
+    width: 40,
+    height: 210,
   });
 });
 

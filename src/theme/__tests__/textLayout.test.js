@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { fitFontSize, wrapText } from '../android/textLayout';
+import { fitFontSize, wrapText } from '../textLayout';
 
 test.each([
   ['keeps a text that fits on one line', 'Shock', ['Shock']],
@@ -35,4 +35,8 @@ test.each([
   [17.4, 10],
 ])('fitFontSize of two syllables in a width of %d is %d', (width, expectedSize) => {
   expect(fitFontSize('시험', 12, width)).toBeCloseTo(expectedSize);
+});
+
+test('keeps the last two syllables of a long Korean word together', () => {
+  expect(wrapText('신경생리실습', { fontSize: 10, width: 45, maxLines: 3 })).toEqual(['신경생리', '실습']);
 });

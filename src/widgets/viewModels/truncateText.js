@@ -5,8 +5,3 @@ export function truncateText(text) {
   if (text.length <= MAX_TEXT_LENGTH) return text;
   return `${text.slice(0, MAX_TEXT_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
-
-/** Joins the `parts` that are present. */
-export function joinParts(parts, separator = ', ') {
-  return parts.filter(Boolean).join(separator);
-}
