@@ -4,7 +4,7 @@ import { MINUTES_PER_HOUR } from './times';
 const DEFAULT_FIRST_START = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION = MINUTES_PER_HOUR;
 
-/** Gives an unnumbered slot the number that its times have in another grid, if that number fits between its neighbors. */
+/** Gives an unnumbered slot the number that its times have in another grid, if it fits between its neighbors. */
 function borrowNumber(slot, slots, timedSlotsByStart) {
   if (slot.period !== null) return slot;
   const fitsInOrder = (period) =>

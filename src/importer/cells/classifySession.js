@@ -21,19 +21,17 @@ const WORD_END = '(?![a-z가-힣])';
 const NUMBER_SUFFIX = String.raw`(?:[ #-]?(?:\d{1,2}[차회]?|[ivx]{1,4}))?(?: ?\([^()]*\))?`;
 
 const EXCLUDED_PHRASE = new RegExp(createAlternation(EXCLUDED_PHRASES), 'g');
-const CLINICAL_PROCEDURE = new RegExp(
-  String.raw`(?<![a-z&'])(?:${createAlternation(PROCEDURE_QUALIFIERS)}[ -](?:exam|test)|${createAlternation(TEST_QUALIFIERS)}[ -]test)`,
-  'g',
-);
-const EXAM_TERM = new RegExp(
-  String.raw`${createAlternation(EXAM_TERMS)}|\d ?차 ?평가|재시(?![가-힣])|(?<![a-z])${createAlternation(EXAM_WORDS)}(?![a-z])`,
-);
+const CLINICAL_EXAM = `${createAlternation(PROCEDURE_QUALIFIERS)}[ -](?:exam|test)`;
+const CLINICAL_TEST = `${createAlternation(TEST_QUALIFIERS)}[ -]test`;
+const CLINICAL_PROCEDURE = new RegExp(`(?<![a-z&'])(?:${CLINICAL_EXAM}|${CLINICAL_TEST})`, 'g');
+const KOREAN_EXAM_TERM = String.raw`${createAlternation(EXAM_TERMS)}|\d ?차 ?평가|재시(?![가-힣])`;
+const ENGLISH_EXAM_TERM = `(?<![a-z])${createAlternation(EXAM_WORDS)}(?![a-z])`;
+const EXAM_TERM = new RegExp(`${KOREAN_EXAM_TERM}|${ENGLISH_EXAM_TERM}`);
 const EXAM_AS_TOPIC = new RegExp(`(?:${EXAM_TERM.source})(?:의| ?${createAlternation(EXAM_TOPICS)})${WORD_END}`, 'g');
 const REVIEW_TERM = new RegExp(`${createAlternation(REVIEW_TERMS)}(?! ?(?:포함|없음))`);
+const CONJUNCTION_WORD = `(?<![a-z가-힣])${createAlternation(CONJUNCTION_WORDS)}${WORD_END}`;
 // Before a digit, a conjunction joins exam numbers, as in 'Exam 1 & 2 review'.
-const CONJUNCTION = new RegExp(
-  String.raw`(?:${createAlternation(CONJUNCTIONS)}|(?<![a-z가-힣])${createAlternation(CONJUNCTION_WORDS)}${WORD_END})(?! ?\d)`,
-);
+const CONJUNCTION = new RegExp(String.raw`(?:${createAlternation(CONJUNCTIONS)}|${CONJUNCTION_WORD})(?! ?\d)`);
 const PARENTHESIZED_TEXT = /\([^()]*\)/g;
 const REVIEW_OBJECT_START = /^(?: session)? ?(?:[:(-]|(?:of|for|on|before)\b)/;
 const FINAL_ASSESSMENT = new RegExp(`평가${NUMBER_SUFFIX}$`);
