@@ -1,5 +1,6 @@
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '../../src/timetable/dates';
-import { createGridSheet, writeWorkbook } from '../../test/factories/workbook';
+import { createGridSheet } from '../../test/factories/gridSheet';
+import { writeWorkbook } from '../../test/factories/workbook';
 import { createTermCells, CURRENT_WEEK_NUMBER, SAMPLE_EXAMS } from './sampleTerm';
 import VOCABULARY from './vocabulary.json';
 

@@ -1,8 +1,10 @@
 // Each state is a function that drives a freshly installed app to it.
+import fs from 'node:fs';
 import { MAX_FILE_BYTES } from '../../src/importer/limits';
 import { TODAY } from '../../test/browser/PreviewPage';
 import { createFaultySheet } from '../../test/factories/faultySheet';
-import { createGridSheet, writeWorkbook } from '../../test/factories/workbook';
+import { createGridSheet } from '../../test/factories/gridSheet';
+import { writeWorkbook } from '../../test/factories/workbook';
 import { createRevisionBytes, createSeatingPlanBytes, createTermBytes } from '../samples/sampleFiles';
 import { createTermCells } from '../samples/sampleTerm';
 import { FILE_NAMES, importSample, reopenWithStoredValue, reviewSample } from './stateSetup';
@@ -59,6 +61,9 @@ export const IMPORT_STATES = {
     writeWorkbook([createGridSheet([{ date: TODAY, text: '' }])]),
   ),
   'refusal-not-spreadsheet': createRefusalState('timetable.pdf', () => Buffer.from('%PDF-1.7')),
+  'refusal-password': createRefusalState('locked.xlsx', () =>
+    fs.readFileSync(require.resolve('../../test/importer/fixtures/password-protected.xlsx')),
+  ),
   'refusal-too-large': createRefusalState('all-years.xlsx', () => new Uint8Array(MAX_FILE_BYTES + 1)),
   'refusal-unavailable': async (app) => {
     await app.stubServiceMethod('fileStore', 'copyIntoSandbox');

@@ -1,6 +1,7 @@
 import { SWATCHES } from '../../src/theme/tokens';
 import { TODAY } from '../../test/browser/PreviewPage';
-import { createGridSheet, writeWorkbook } from '../../test/factories/workbook';
+import { createGridSheet } from '../../test/factories/gridSheet';
+import { writeWorkbook } from '../../test/factories/workbook';
 import { createTermBytes } from '../samples/sampleFiles';
 import VOCABULARY from '../samples/vocabulary.json';
 

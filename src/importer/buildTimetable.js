@@ -1,7 +1,8 @@
 import { isUpcoming } from '../timetable/countdown';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../timetable/dates';
+import { joinConsecutiveExams } from '../timetable/joinConsecutiveExams';
+import { memoize } from '../timetable/memoize';
 import { MAX_WEEK_COUNT } from './limits';
-import { memoize } from './memoize';
 import { formatTimeRange } from './times';
 
 function compareSessions(left, right) {
@@ -50,7 +51,9 @@ export function buildTimetable(grids, sessions, today) {
     return weekDates.length > 0 ? weekDates : [addDays(firstMonday, weekIndex * DAYS_PER_WEEK)];
   }
 
-  const fileSessions = sessions.map((session) => ({ ...session, weekIndex: getWeekIndex(session.date) }));
+  const filePeriods = listWeekPeriods(grids, getWeekIndex);
+  const indexedSessions = sessions.map((session) => ({ ...session, weekIndex: getWeekIndex(session.date) }));
+  const fileSessions = joinConsecutiveExams(indexedSessions.sort(compareSessions), filePeriods);
   const droppedExams = fileSessions.filter(
     (session) => session.kind === 'exam' && !isKept(session) && isUpcoming(session, today),
   );
@@ -59,8 +62,8 @@ export function buildTimetable(grids, sessions, today) {
     termEnd: listWeekDates(lastWeekIndex).at(-1),
     firstWeekIndex,
     weekCount,
-    periods: listWeekPeriods(grids, getWeekIndex).filter(isKept),
-    sessions: fileSessions.filter(isKept).sort(compareSessions),
+    periods: filePeriods.filter(isKept),
+    sessions: fileSessions.filter(isKept),
   };
   return { timetable, isTruncated: weekCount < fileWeekCount, droppedExamCount: droppedExams.length };
 }

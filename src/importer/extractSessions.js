@@ -57,21 +57,8 @@ function createSession(date, block, parseText) {
   const { startTime, endTime } = resolveTimeRange(block, leadingTimes);
   const periodStart = block.first.period;
   const periodEnd = block.last.period;
-  return { date, periodStart, periodEnd, startTime, endTime, title, professor, kind, rawText };
-}
-
-/** Extends an exam's block over the blocks that repeat its text in the following periods, and removes those. */
-function joinRepeatedExams(blocks, periods, parseText) {
-  const examBlockByText = new Map();
-  return blocks.filter((block) => {
-    const { text } = block;
-    if (parseText(text).kind !== 'exam') return true;
-    const previous = examBlockByText.get(text);
-    const isContinuation = previous && periods.indexOf(block.first) === periods.indexOf(previous.last) + 1;
-    if (isContinuation) previous.last = block.last;
-    else examBlockByText.set(text, block);
-    return !isContinuation;
-  });
+  const hasDefaultTimes = Boolean(block.first.hasDefaultTimes) && leadingTimes.length === 0;
+  return { date, periodStart, periodEnd, startTime, endTime, hasDefaultTimes, title, professor, kind, rawText };
 }
 
 /** A session is printed twice when parallel columns, or two grids with the same date, hold the same text. */
@@ -90,9 +77,7 @@ export function extractSessions(grids) {
       const grouping = groupIntoBlocks(day, periods);
       if (day.dateCell.date.hasNote) cellsWithoutPeriod.push(day.dateCell);
       for (const cell of grouping.cellsWithoutPeriod) cellsWithoutPeriod.push(cell);
-      for (const block of joinRepeatedExams(grouping.blocks, periods, parseText)) {
-        sessions.push(createSession(day.date, block, parseText));
-      }
+      for (const block of grouping.blocks) sessions.push(createSession(day.date, block, parseText));
     }
   }
   return { sessions: removeDuplicates(sessions), cellsWithoutPeriod };

@@ -9,7 +9,7 @@ const STYLES_PATH = /styles\.xml$/i;
 
 const WORKSHEET_END_TAG = /^<\/(?:\w+:)?worksheet\s*>/;
 const HYPERLINK_TAG = /<(?:\w+:)?hyperlink\s[^<>]*>/g;
-const CHOICE_TAG = /<\/?mc:Choice\b[^<>]*>/;
+const CHOICE_TAG = /<\/?mc:Choice\b[^<>]*(?<!\/)>/;
 
 /** SheetJS creates a cell for each address in a hyperlink's range, which is a million cells for a column. */
 function removeHyperlinks(xml) {

@@ -1,6 +1,6 @@
 // In the importer a time of day is a number of minutes since midnight, until `formatTimeRange` converts it.
 import { createTime } from '../timetable/dates';
-import { memoize } from './memoize';
+import { memoize } from '../timetable/memoize';
 
 export const MINUTES_PER_HOUR = 60;
 export const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;

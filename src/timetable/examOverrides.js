@@ -1,5 +1,6 @@
 // An exam override is the user's choice on the Exam switch: `{ date, rawText, kind, isTextUnique }`.
 import { listExams } from './exams';
+import { joinConsecutiveExams } from './joinConsecutiveExams';
 
 function isTextUnique(sessions, rawText) {
   return sessions.filter((session) => session.rawText === rawText).length === 1;
@@ -23,9 +24,10 @@ export function replaceExamOverride(overrides, sessions, session, kind) {
 
 /** Returns the timetable that the screens, reminders, widgets and calendar file use. */
 export function applyExamOverrides(storedTimetable, overrides) {
-  const sessions = storedTimetable.sessions.map((session) => {
+  const overriddenSessions = storedTimetable.sessions.map((session) => {
     const override = overrides.find((candidate) => isOverrideOf(candidate, session, storedTimetable.sessions));
     return override ? { ...session, kind: override.kind } : session;
   });
+  const sessions = joinConsecutiveExams(overriddenSessions, storedTimetable.periods);
   return { ...storedTimetable, sessions, exams: listExams(sessions, storedTimetable.exams) };
 }

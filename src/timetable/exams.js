@@ -1,6 +1,15 @@
-function createExam({ id, importId, date, startTime, title }) {
-  // Exams on one date share a reminder, so they share its notificationId.
-  return { id, importId, sessionId: id, date, startTime, title, notificationId: `exam-${date}` };
+function createExam({ id, importId, date, startTime, hasDefaultTimes, title }) {
+  return {
+    id,
+    importId,
+    sessionId: id,
+    date,
+    // A time that the file does not state must not reach a reminder or a calendar.
+    startTime: hasDefaultTimes ? null : startTime,
+    title,
+    // Exams on one date share a reminder.
+    notificationId: `exam-${date}`,
+  };
 }
 
 /** Returns an exam for each exam session. A session that has one in `storedExams` keeps it, and so its id. */

@@ -27,7 +27,8 @@ export function prepareImport(parsedTerm, { source, currentTimetable, examOverri
   const { importId } = source;
   const today = getLocalDate(now);
   const sessions = parsedTerm.sessions.map((session, index) => ({ id: `${importId}-${index}`, importId, ...session }));
-  const newExams = applyExamOverrides({ sessions, exams: [] }, examOverrides).exams;
+  const periods = parsedTerm.periods.map((period) => ({ importId, ...period }));
+  const newExams = applyExamOverrides({ sessions, periods, exams: [] }, examOverrides).exams;
   const pairs = matchExams(currentTimetable?.exams ?? [], newExams, today);
 
   const timetable = {
@@ -37,7 +38,7 @@ export function prepareImport(parsedTerm, { source, currentTimetable, examOverri
     exams: pairs
       .filter((pair) => pair.newExam)
       .map(({ oldExam, newExam }) => ({ ...newExam, id: (oldExam ?? newExam).id })),
-    periods: parsedTerm.periods.map((period) => ({ importId, ...period })),
+    periods,
   };
   return { timetable, examChanges: currentTimetable ? listExamChanges(pairs, today) : null };
 }

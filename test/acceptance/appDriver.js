@@ -5,7 +5,8 @@ import { App } from '../../src/App';
 import { clock } from '../../src/services/clock';
 import { TimePicker } from '../../src/services/TimePicker';
 import { getLocalDate, getLocalTime } from '../../src/timetable/dates';
-import { createGridSheet, writeWorkbook } from '../factories/workbook';
+import { createGridSheet } from '../factories/gridSheet';
+import { writeWorkbook } from '../factories/workbook';
 import { createFakeServices } from '../fakes/services';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { writeWorkbook } from '../factories/workbook';
 import { parseCalendarEvents } from '../parseCalendarEvents';
 import {
   createServices,
   failServiceMethod,
   importCells,
+  launchApp,
   launchWithCells,
   openTab,
   pressButton,
+  reviewFile,
   setClock,
 } from './appDriver';
 
@@ -112,6 +115,18 @@ describe('"Export to calendar"', () => {
     expect(await exportEvents(services)).toMatchObject([
       { uid: 'uuid-1-0@local', sequence: 1, start: '2026-03-17T09:00:00' },
     ]);
+  });
+
+  test('writes an all-day event when the file states no period times', async () => {
+    const services = await launchApp();
+    const rows = [
+      ['', '2026-03-12', '2026-03-13'],
+      ['Period 1', '', 'Renal exam'],
+    ];
+    await reviewFile(services, services.fileStore.addExternalFile('school.xlsx', writeWorkbook([{ rows }])));
+    await pressButton('Use this schedule');
+
+    expect(await exportEvents(services)).toMatchObject([{ start: '2026-03-13', end: '2026-03-14' }]);
   });
 
   test('reports a failure', async () => {

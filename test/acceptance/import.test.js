@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '../../src/timetable/dates';
 import { createFaultySheet } from '../factories/faultySheet';
-import { createGridSheet, writeWorkbook } from '../factories/workbook';
+import { createGridSheet } from '../factories/gridSheet';
+import { writeWorkbook } from '../factories/workbook';
 import {
   createServices,
   failServiceMethod,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createGridSheet, writeWorkbook } from '../factories/workbook';
+import { createGridSheet } from '../factories/gridSheet';
+import { writeWorkbook } from '../factories/workbook';
 import { closeApp, createFile, launchApp, launchWithCells, performEvent, pressButton, reviewCells } from './appDriver';
 
 const OLD_CELLS = [{ date: '2026-03-13', text: 'Pharmacology exam' }];

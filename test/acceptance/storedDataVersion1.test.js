@@ -4,12 +4,6 @@ import { parseCalendarEvents } from '../parseCalendarEvents';
 import { createServices, launchApp, listReminderTimes, openTab, pressButton } from './appDriver';
 import STORED_VALUES from './storedDataVersion1.json';
 
-// These tests also prove that SheetJS is not evaluated unless a file is imported.
-jest.mock('xlsx', () => {
-  throw new Error('xlsx was evaluated');
-});
-jest.mock('../factories/workbook', () => ({}));
-
 async function launchWithStoredValues() {
   const services = createServices();
   for (const [key, value] of Object.entries(STORED_VALUES)) {

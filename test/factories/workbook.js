@@ -1,64 +1,29 @@
-import { addDays, getWeekdayIndex, getWeekStart } from '../../src/timetable/dates';
-import { groupItems } from '../../src/timetable/groupItems';
-import { getPeriodTimes } from './timetable';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { utils, write } from 'xlsx';
+import { countDaysBetween } from '../../src/timetable/dates';
 
-// The same CommonJS build as the importer loads.
-const XLSX = require('xlsx');
-
-const MIN_DAY_COUNT = 5;
-const MIN_PERIOD_COUNT = 8;
-
-/** Appends one week's date header and period rows to `sheet`. With parallel sessions, a date spans several columns. */
-function appendWeekGrid(sheet, weekStart, cells) {
-  const dayCount = Math.max(MIN_DAY_COUNT, ...cells.map((cell) => getWeekdayIndex(cell.date) + 1));
-  const periodCount = Math.max(MIN_PERIOD_COUNT, ...cells.map((cell) => cell.periodEnd));
-  const laneCount = Math.max(...cells.map((cell) => cell.laneIndex + 1));
-  const headerRow = sheet.rows.length;
-
-  function writeCell(row, column, text, rowSpan, columnSpan) {
-    sheet.rows[row][column] = text;
-    if (rowSpan * columnSpan === 1) return;
-    sheet.merges.push({ s: { r: row, c: column }, e: { r: row + rowSpan - 1, c: column + columnSpan - 1 } });
-  }
-
-  sheet.rows.push([]);
-  for (let period = 1; period <= periodCount; period++) {
-    const { startTime, endTime } = getPeriodTimes(period);
-    sheet.rows.push([`${period} (${startTime}-${endTime})`]);
-  }
-  sheet.rows.push([]);
-
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
-    writeCell(headerRow, 1 + dayIndex * laneCount, addDays(weekStart, dayIndex), 1, laneCount);
-  }
-  for (const { date, periodStart, periodEnd, laneIndex, text } of cells) {
-    const column = 1 + getWeekdayIndex(date) * laneCount + laneIndex;
-    writeCell(headerRow + periodStart, column, text, periodEnd - periodStart + 1, 1);
-  }
+/** Returns a cell that holds `date` as spreadsheets do: a serial number with a date format. */
+export function createDateCell(date, { format = 'm/d', date1904 = false } = {}) {
+  return { t: 'n', v: countDaysBetween(date1904 ? '1904-01-01' : '1899-12-30', date), z: format };
 }
 
-/** Returns a sheet of stacked week grids. A cell is `{ date, text, periodStart = 1, periodEnd, laneIndex = 0 }`. */
-export function createGridSheet(cellFields, name = 'Timetable') {
-  const cells = cellFields
-    .map(({ periodStart = 1, periodEnd = periodStart, ...fields }) => ({
-      periodStart,
-      periodEnd,
-      laneIndex: 0,
-      ...fields,
-    }))
-    .sort((left, right) => left.date.localeCompare(right.date));
-  const sheet = { name, rows: [], merges: [] };
-  for (const [weekStart, weekCells] of groupItems(cells, (cell) => getWeekStart(cell.date))) {
-    appendWeekGrid(sheet, weekStart, weekCells);
-  }
-  return sheet;
+/** Returns the bytes of a workbook. A sheet is `{ rows, name, merges, isHidden }`, of which only `rows` is required. */
+export function writeWorkbook(sheets, { bookType = 'xlsx', date1904 = false } = {}) {
+  const workbook = utils.book_new();
+  sheets.forEach(({ rows, name, merges = [], isHidden = false }, index) => {
+    const worksheet = { ...utils.aoa_to_sheet(rows), '!merges': merges.map(utils.decode_range) };
+    utils.book_append_sheet(workbook, worksheet, name);
+    utils.book_set_sheet_visibility(workbook, index, Number(isHidden));
+  });
+  workbook.Workbook.WBProps = { date1904 };
+  return new Uint8Array(write(workbook, { type: 'array', bookType, bookSST: true, compression: true }));
 }
 
-/** Returns the bytes of an .xlsx file. A sheet is `{ name, rows, merges }`. */
-export function writeWorkbook(sheets) {
-  const workbook = XLSX.utils.book_new();
-  for (const { name, rows, merges = [] } of sheets) {
-    XLSX.utils.book_append_sheet(workbook, { ...XLSX.utils.aoa_to_sheet(rows), '!merges': merges }, name);
-  }
-  return new Uint8Array(XLSX.write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }));
+/** Returns a copy of the .xlsx file `bytes` in which `editXml` has rewritten the part at `path`. */
+export function editPart(bytes, path, editXml) {
+  const parts = unzipSync(bytes);
+  const xml = strFromU8(parts[path]);
+  const editedXml = editXml(xml);
+  if (editedXml === xml) throw new Error(`editXml did not change part ${path}`);
+  return zipSync({ ...parts, [path]: strToU8(editedXml) });
 }

@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { writeWorkbook } from '../factories/workbook';
 import { createEmptyFile, createOrdinaryFile } from './badFiles';
 import { createWeekRows, listDates, TODAY } from './sheets';
-import { writeWorkbook } from './workbooks';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
 const COMMAND_ARGUMENTS = ['--require', './dev/registerBabel.js', 'dev/inspect.js'];

@@ -1,7 +1,7 @@
 // Writes a term in any supported layout. A term is a list of weeks, `{ dates, sessions }`.
 import { utils } from 'xlsx';
 import { createTime, getWeekdayIndex } from '../../src/timetable/dates';
-import { createDateCell, writeWorkbook } from './workbooks';
+import { createDateCell, writeWorkbook } from '../factories/workbook';
 
 export const PERIOD_COUNT = 6;
 const LAST_MORNING_PERIOD = 3;

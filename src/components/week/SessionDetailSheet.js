@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useData } from '../../context/DataContext';
+import { findCurrentSession } from '../../timetable/sessions';
 import { Sheet } from '../common/Sheet';
 import { SessionDetail } from './SessionDetail';
 
@@ -7,8 +8,7 @@ import { SessionDetail } from './SessionDetail';
 export function SessionDetailSheet({ sheet }) {
   const navigation = useNavigation();
   const { timetable } = useData();
-  // The Exam switch changes the session while the sheet is open.
-  const session = sheet.item && timetable.sessions.find(({ id }) => id === sheet.item.id);
+  const session = sheet.item && findCurrentSession(timetable.sessions, sheet.item);
   if (!session) return null;
 
   function openProfessorColors() {

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { CFB } from 'xlsx';
+import { createDateCell, editPart, writeWorkbook } from '../../../test/factories/workbook';
 import { matchImportError } from '../../../test/importer/sheets';
-import { createDateCell, editPart, writeWorkbook } from '../../../test/importer/workbooks';
 import { readWorkbook } from '../readWorkbook';
 
 function readCellText(cell, options) {

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize } from '../../timetable/memoize';
 import { classifySession } from './classifySession';
 import { parseLaterLine, splitCellText } from './splitCellText';
 

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '../../timetable/dates';
 import { groupItems } from '../../timetable/groupItems';
+import { memoize } from '../../timetable/memoize';
 import { findMaximum } from '../findMaximum';
-import { memoize } from '../memoize';
 import { findNearestYear, getRunSpan, getYear, joinSpans, matchesWeekdays, measureProximity } from './runYears';
 import { findFullDate, findTitleYear } from './yearHints';
 

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK } from '../../timetable/dates';
+import { memoize } from '../../timetable/memoize';
 import { findMaximum } from '../findMaximum';
-import { memoize } from '../memoize';
 import { countDaysForward, getNextMonthDay } from './monthDays';
 
 const FIELD_ORDERS = ['monthFirst', 'yearFirst', 'dayFirst'];

@@ -1,5 +1,5 @@
 import { groupItems } from '../../timetable/groupItems';
-import { memoize } from '../memoize';
+import { memoize } from '../../timetable/memoize';
 import { normalizeText } from '../text';
 import { parseDateText } from './parseDateText';
 import { parsePeriodLabel } from './parsePeriodLabel';

@@ -1,5 +1,5 @@
 import { hyphenateText } from '../../i18n/hyphenateText';
-import { memoize } from '../../importer/memoize';
+import { memoize } from '../../timetable/memoize';
 import { FONT_SIZES, GRID_UNITS } from '../theme';
 
 const MIN_GRID_WIDTH = 266;

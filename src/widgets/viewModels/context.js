@@ -1,7 +1,7 @@
 import { createTranslator } from '../../i18n/createTranslator';
-import { memoize } from '../../importer/memoize';
 import { getSessionStyle } from '../../theme/sessionStyle';
 import { createLocalInstant } from '../../timetable/dates';
+import { memoize } from '../../timetable/memoize';
 import { findProfessorColor } from '../../timetable/professors';
 import { listWeeks } from '../../timetable/weeks';
 import { buildWidgetSnapshot } from '../snapshot';
