@@ -10,13 +10,14 @@ const BRACKETED_TEXT = /\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\]/g;
 const FINAL_TITLED_NAME = / [가-힣]{2,4} ?교수님?$/;
 
 /** Returns the first name of a list such as '홍길동 교수, 내과', or null. */
-function parseNameList(text, needsEvidence = false) {
+function parseNameList(text, canBeTranslation = false) {
   if (text.length > MAX_NAME_LIST_LENGTH) return null;
   const listText = text.replace(PROFESSOR_LABEL, '');
   const isLabelled = listText !== text;
+  const isStrict = canBeTranslation && !isLabelled;
   for (const item of listText.replace(BRACKETED_TEXT, '').split(NAME_SEPARATOR)) {
     const part = item.trim();
-    if (!HANGUL.test(part)) return isLatinName(part, needsEvidence && !isLabelled) && !isRoom(part) ? part : null;
+    if (!HANGUL.test(part)) return isLatinName(part, { isStrict }) && !isRoom(part) ? part : null;
     const name = parseKoreanName(part, isLabelled);
     if (name || !isDepartment(part)) return name;
   }
@@ -42,7 +43,8 @@ function findInBrackets(line) {
   for (const text of texts.reverse()) {
     start = line.lastIndexOf(text, start - text.length);
     // Latin words in brackets after a Korean term are usually its translation.
-    const name = parseNameList(text.slice(1, -1).trim(), hangulIndex !== -1 && hangulIndex < start);
+    const canBeTranslation = hangulIndex !== -1 && hangulIndex < start;
+    const name = parseNameList(text.slice(1, -1).trim(), canBeTranslation);
     if (name) return { name, start, end: start + text.length };
   }
   return null;
@@ -58,7 +60,7 @@ function findBeforeHonorific(line) {
  * Returns the last name in `line` as `{ name, start, end }`, or null. The range includes its brackets, honorific and
  * department. `canBeWholeLine` allows a name that is the whole line.
  */
-export function findProfessor(line, canBeWholeLine) {
+export function findProfessor(line, { canBeWholeLine }) {
   const match =
     findAfterDash(line) ??
     findInBrackets(line) ??

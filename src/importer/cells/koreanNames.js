@@ -17,6 +17,7 @@ const USUAL_GIVEN_NAME = new RegExp(`^[${GIVEN_NAME_SYLLABLES.join('')}]+$`);
 const HONORIFIC = new RegExp(String.raw`${createAlternation(KOREAN_HONORIFICS)}\.?(?= |$)`, 'gi');
 const DEPARTMENT_OR_NON_KOREAN = new RegExp(String.raw`^[^가-힣]+[호층]?$|${createAlternation(DEPARTMENT_ENDINGS)}$`);
 const OTHERS_SUFFIX = / (?:외|등)(?: ?\d+ ?[명인]?)?$/;
+const WORD_SEPARATOR = /[ -]/;
 const SPACED_NAME = /^[가-힣](?: [가-힣]){1,2}$/;
 const NON_NAME_WORD_SET = new Set(NON_NAME_WORDS);
 const NON_NAME_ENDING_SET = new Set(NON_NAME_ENDINGS);
@@ -51,7 +52,7 @@ export function parseKoreanName(text, isLabelled) {
 
   const nameText = SPACED_NAME.test(text) ? text.replaceAll(' ', '') : text.replace(OTHERS_SUFFIX, '');
   const plainText = nameText.replace(HONORIFIC, '');
-  const words = plainText.split(' ').filter(Boolean);
+  const words = plainText.split(WORD_SEPARATOR).filter(Boolean);
   const name = words.find(isKoreanName);
   if (isLabelled || plainText !== nameText) return name ?? words.findLast(hasNameForm) ?? null;
   if (!name) return null;

@@ -18,7 +18,7 @@ const INITIALS = /^(?:[A-Z]\.-?){1,3}$/;
 const NON_NAME_ENDING = new RegExp(`${createAlternation(NON_NAME_LATIN_ENDINGS)}$`);
 const NON_NAME_WORD_SET = new Set(NON_NAME_LATIN_WORDS);
 
-function isVocabulary(word) {
+function isNonNameWord(word) {
   return NON_NAME_WORD_SET.has(word) || NON_NAME_ENDING.test(word);
 }
 
@@ -27,20 +27,20 @@ export function hasLatinHonorific(text) {
 }
 
 /**
- * True when `text` can be a name in Latin letters. With `needsEvidence`, capital letters are not enough: the name must
+ * True when `text` can be a name in Latin letters. With `isStrict`, capital letters are not enough: the name must
  * have an honorific, an initial or a Korean surname.
  */
-export function isLatinName(text, needsEvidence) {
+export function isLatinName(text, { isStrict }) {
   if (!LATIN_TEXT.test(text)) return false;
   if (hasLatinHonorific(text)) return true;
 
   const words = text.split(' ');
   const lowercaseWords = text.toLowerCase().split(' ');
-  if (words.length > MAX_WORD_COUNT || lowercaseWords.some(isVocabulary)) return false;
+  if (words.length > MAX_WORD_COUNT || lowercaseWords.some(isNonNameWord)) return false;
   if (lowercaseWords.some((word) => ROMANIZED_SURNAMES.includes(word))) return true;
 
   const fullWords = words.filter((word) => !INITIALS.test(word) && !NAME_PARTICLES.includes(word));
-  if (needsEvidence && fullWords.length === words.length) return false;
+  if (isStrict && fullWords.length === words.length) return false;
   if (UPPERCASE_FULL_NAME.test(text)) return true;
   return fullWords.length > 0 && fullWords.every((word) => CAPITALIZED_WORD.test(word));
 }

@@ -18,7 +18,7 @@ function isNameList(text) {
   return text
     .split(NAME_SEPARATOR)
     .map((part) => part.trim())
-    .some((part) => part === '?' || part.split(' ').every(isKoreanName) || isLatinName(part, true));
+    .some((part) => part === '?' || part.split(' ').every(isKoreanName) || isLatinName(part, { isStrict: true }));
 }
 
 /** True for a `label: names` line, or a line with a label such as '준비물:' that does not announce an exam. */

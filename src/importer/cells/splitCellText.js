@@ -8,9 +8,13 @@ const LEADING_TIME_RANGE = new RegExp(String.raw`^(?:[([] ?${TIME_RANGE} ?[)\]]|
 const LEADING_TAG = /^(?:\([^()]*\)|\[[^[\]]*\]) ?/;
 const SEPARATORS = '/,:_–—-';
 
+function parseFirstLine(text) {
+  return { text, professor: findProfessor(text, { canBeWholeLine: false }) };
+}
+
 /** Returns `{ text, professor }` for a line after the first, or null for a room or a note. */
 export function parseLaterLine(text) {
-  return isRoomOrNote(text) ? null : { text, professor: findProfessor(text, true) };
+  return isRoomOrNote(text) ? null : { text, professor: findProfessor(text, { canBeWholeLine: true }) };
 }
 
 /** A name that starts the cell, or that continues the phrase in `textBefore`, is part of the title. */
@@ -19,18 +23,18 @@ function canPrecedeProfessor(textBefore) {
 }
 
 /** Joins the lines of `text` that are not rooms or notes, and splits the result at its last professor. */
-function joinLines(text, parseLine) {
+function splitAtProfessor(text, parseLine) {
   let joinedText = '';
   let professor = null;
   for (const lineText of text.split('\n')) {
-    const line = joinedText ? parseLine(lineText) : { text: lineText, professor: findProfessor(lineText, false) };
+    const line = joinedText ? parseLine(lineText) : parseFirstLine(lineText);
     if (!line) continue;
     const offset = joinedText.length;
     joinedText += `${line.text} `;
     if (!line.professor) continue;
     const heading = joinedText.slice(0, offset + line.professor.start).trimEnd();
-    if (canPrecedeProfessor(heading))
-      professor = { name: line.professor.name, heading, end: offset + line.professor.end };
+    if (!canPrecedeProfessor(heading)) continue;
+    professor = { name: line.professor.name, heading, end: offset + line.professor.end };
   }
   if (!professor) return { heading: joinedText.trimEnd(), name: null, textAfter: '' };
   return { heading: professor.heading, name: professor.name, textAfter: joinedText.slice(professor.end).trim() };
@@ -48,7 +52,7 @@ function createTitle(heading) {
  */
 export function splitCellText(text, parseLine = parseLaterLine) {
   const timeText = LEADING_TIME_RANGE.exec(text)?.[0] ?? '';
-  const { heading, name, textAfter } = joinLines(text.slice(timeText.length) || text, parseLine);
+  const { heading, name, textAfter } = splitAtProfessor(text.slice(timeText.length) || text, parseLine);
   return {
     title: createTitle(heading),
     professor: name,
