@@ -104,6 +104,15 @@ describe('year inference', () => {
     expect(listDates(parseRows(createWeekRows(['2028-03-09'], ['9/4'])))).toEqual(['2028-03-09', '2028-09-04']);
   });
 
+  test.each([
+    ['3/2', '2026-03-02'],
+    ['1/11', '2027-01-11'],
+  ])('reads %s as %s on a sheet that follows November and repeats the title 2026', (text, date) => {
+    const sheets = ['11/2', text].map((header) => createSheet([['2026년 시간표'], ...createWeekRows([header])]));
+
+    expect(listDates(parseSheets(sheets, { today: TODAY }))).toContain(date);
+  });
+
   test('takes no year from the text of a session', () => {
     expect(
       parseRows([
@@ -183,6 +192,29 @@ describe('mistyped dates', () => {
     const rows = [['', '월', '화'], ...createWeekRows(['2025-03-09', '2025-03-10'])];
 
     expect(listDates(parseRows(rows))).toEqual(['2026-03-09', '2026-03-10']);
+  });
+
+  test.each([
+    ['first', ['2026-04-09', '2026-03-10', '2026-03-11', '2026-03-12']],
+    ['last', ['2026-03-09', '2026-03-10', '2026-03-11', '2026-02-12']],
+  ])("corrects the month of a week's %s date", (_, dates) => {
+    expect(parseRows(createWeekRows(dates))).toMatchObject({
+      termStart: '2026-03-09',
+      termEnd: '2026-03-12',
+      warnings: [{ code: 'dateCorrected', count: 1 }],
+    });
+  });
+
+  test("corrects the year of every date when the title's year moves them off the weekend", () => {
+    const rows = [['2026학년도 1학기'], ...createWeekRows(['2025-03-09', '2025-03-10'])];
+
+    expect(parseRows(rows)).toMatchObject({ termStart: '2026-03-09', warnings: [{ code: 'dateCorrected' }] });
+  });
+
+  test("keeps this year's weekend date under last year's title", () => {
+    const rows = [['2025학년도 1학기'], ...createWeekRows(['2026-03-13', '2026-03-14'])];
+
+    expect(parseRows(rows)).toMatchObject({ termStart: '2026-03-13', warnings: [] });
   });
 
   test("keeps the dates of last year's file", () => {

@@ -2,8 +2,16 @@ import { countDaysBetween } from '../../timetable/dates';
 import { groupItems } from '../../timetable/groupItems';
 import { memoize } from '../../timetable/memoize';
 import { findMaximum } from '../findMaximum';
-import { findNearestYear, getRunSpan, getYear, joinSpans, matchesWeekdays, measureProximity } from './runYears';
-import { findFullDate, findTitleYear } from './yearHints';
+import {
+  findNearestYear,
+  getRunSpan,
+  getYear,
+  hasWeekendDate,
+  joinSpans,
+  matchesWeekdays,
+  measureProximity,
+} from './runYears';
+import { findFullDate, findTitleYear, JANUARY, MARCH } from './yearHints';
 
 // Nearest first. A date falls on each weekday within six years of any year.
 const YEAR_DIFFERENCES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6];
@@ -13,21 +21,36 @@ function hasPrintedYear(run) {
   return run.entries.some((entry) => entry.year !== null);
 }
 
+/** A run that ends before the first month of an academic year lies in its second calendar year. */
+function estimateFromTitle(run, { year, firstMonth }) {
+  const lastEntry = run.entries.at(-1);
+  return lastEntry.yearOffset === 0 && lastEntry.month < firstMonth ? year + 1 : year;
+}
+
+/** True when the title states `year`, and `year` moves every date of `run` off the weekends of `printedYear`. */
+function matchesTitleAndWorkweek(run, year, printedYear) {
+  if (hasWeekendDate(run, year) || !hasWeekendDate(run, printedYear)) return false;
+  const titleYear = findTitleYear(run.sheet);
+  return titleYear !== null && estimateFromTitle(run, titleYear) === year && !matchesWeekdays(run, printedYear);
+}
+
 /**
  * Returns the start year that most dates of `run` imply. A spreadsheet gives a date typed as '3/9' the year of
  * typing, so the majority proves nothing when all dates have one year, and the year nearer to `today` wins: across
- * December and January, and where the printed weekdays fit an adjacent year.
+ * December and January, and where the printed weekdays or the title fit an adjacent year.
  */
 function choosePrintedYear(run, today) {
   const entries = run.entries.filter((entry) => entry.year !== null);
   const entriesByYear = groupItems(entries, (entry) => entry.year - entry.yearOffset);
   const hasOneYear = entries.every((entry) => entry.year === entries[0].year);
-  const countVotes = (year) => (hasOneYear ? 0 : entriesByYear.get(year).length);
+  const countDates = (year) => (hasOneYear ? 0 : entriesByYear.get(year).length);
   const getProximity = (year) => measureProximity(run, year, { start: today, end: today });
 
-  const printedYear = findMaximum([...entriesByYear.keys()], countVotes, getProximity);
-  const weekdayYears = [printedYear + 1, printedYear - 1].filter((year) => matchesWeekdays(run, year));
-  return findMaximum([printedYear, ...weekdayYears], getProximity);
+  const printedYear = findMaximum([...entriesByYear.keys()], countDates, getProximity);
+  const adjacentYears = [printedYear + 1, printedYear - 1].filter(
+    (year) => matchesWeekdays(run, year) || matchesTitleAndWorkweek(run, year, printedYear),
+  );
+  return findMaximum([printedYear, ...adjacentYears], getProximity);
 }
 
 function getTermSpan(runs, startYear) {
@@ -52,15 +75,10 @@ function estimateFromFullDate(runs, fullDate) {
   return getTermSpan(runs, year).end < fullDate && daysToNextTerm <= MAX_DAYS_FROM_ISSUE_TO_TERM ? year + 1 : year;
 }
 
-/** A run that ends before the first month of an academic year lies in its second calendar year. */
-function estimateFromTitle(run, { year, firstMonth }) {
-  const lastEntry = run.entries.at(-1);
-  return lastEntry.yearOffset === 0 && lastEntry.month < firstMonth ? year + 1 : year;
-}
-
 /**
  * Returns a year for each run from the title of its sheet, else of the file; or null when no title states a year.
- * A run under the same calendar year as the run before gets null, because it may lie in the following January.
+ * A run under the same calendar year as the run before gets null when it may lie in the next year: when both runs have
+ * one title, or when it starts in January or February.
  */
 function estimateFromTitles(runs, sheets) {
   const getTitleYear = memoize(findTitleYear);
@@ -70,8 +88,10 @@ function estimateFromTitles(runs, sheets) {
   const titles = runs.map((run) => getTitleYear(run.sheet) ?? getTitleYear(titledSheet));
   return titles.map((title, index) => {
     const previous = titles[index - 1];
-    const continuesPrevious = title.firstMonth === 1 && previous?.firstMonth === 1 && previous.year === title.year;
-    return continuesPrevious ? null : estimateFromTitle(runs[index], title);
+    const repeatsCalendarYear =
+      title.firstMonth === JANUARY && previous?.firstMonth === JANUARY && previous.year === title.year;
+    const canFollowDecember = title === previous || runs[index].entries[0].month < MARCH;
+    return repeatsCalendarYear && canFollowDecember ? null : estimateFromTitle(runs[index], title);
   });
 }
 

@@ -1,7 +1,8 @@
 import { DAYS_PER_WEEK } from '../../timetable/dates';
 import { memoize } from '../../timetable/memoize';
 import { findMaximum } from '../findMaximum';
-import { countDaysForward, getNextMonthDay } from './monthDays';
+import { findDateCorrection } from './findDateCorrection';
+import { countDaysForward } from './monthDays';
 
 const FIELD_ORDERS = ['monthFirst', 'yearFirst', 'dayFirst'];
 const MAX_GAP_DAYS = 21;
@@ -31,21 +32,13 @@ function chooseReadings(grid, getFileScore) {
   });
 }
 
-/** True when the neighbors of readings[index] leave room for exactly one day, and it is not that day. */
-function isMistypedDay(readings, index) {
-  const previous = readings[index - 1];
-  const next = readings[index + 1];
-  if (!previous || !next) return false;
-  return countDaysForward(previous, next) === 2 && countDaysForward(previous, readings[index]) !== 1;
-}
-
 function listEntries(grid, getFileScore) {
   const readings = chooseReadings(grid, getFileScore);
   return grid.days.map(({ dateCell, weekdayIndex }, index) => {
-    const isMistyped = isMistypedDay(readings, index);
-    if (isMistyped) readings[index] = { year: readings[index].year, ...getNextMonthDay(readings[index - 1]) };
+    const correction = findDateCorrection(readings, index);
+    if (correction) readings[index] = { ...readings[index], ...correction };
     const { year, month, day } = readings[index];
-    return { dateCell, weekdayIndex, year, month, day, isMistyped, yearOffset: 0 };
+    return { dateCell, weekdayIndex, year, month, day, isMistyped: correction !== null, yearOffset: 0 };
   });
 }
 

@@ -12,8 +12,9 @@ export function countDaysForward(start, end) {
   return (getDayOfYear(end) - getDayOfYear(start) + DAYS_PER_YEAR) % DAYS_PER_YEAR;
 }
 
-export function getNextMonthDay(monthDay) {
-  const dayOfYear = (getDayOfYear(monthDay) % DAYS_PER_YEAR) + 1;
-  const monthIndex = DAYS_BEFORE_MONTH.findLastIndex((dayCount) => dayCount < dayOfYear);
+/** `dayCount` is from -365 to 365. */
+export function shiftMonthDay(monthDay, dayCount) {
+  const dayOfYear = ((getDayOfYear(monthDay) - 1 + dayCount + DAYS_PER_YEAR) % DAYS_PER_YEAR) + 1;
+  const monthIndex = DAYS_BEFORE_MONTH.findLastIndex((daysBeforeMonth) => daysBeforeMonth < dayOfYear);
   return { month: monthIndex + 1, day: dayOfYear - DAYS_BEFORE_MONTH[monthIndex] };
 }

@@ -4,6 +4,7 @@ import { findMaximum } from '../findMaximum';
 
 // Files list their weeks in order, so a gap before a span counts more than a gap after it.
 const BACKWARD_GAP_WEIGHT = 3;
+const SATURDAY_INDEX = 5;
 
 export function getYear(date) {
   return Number(date.slice(0, 4));
@@ -41,6 +42,10 @@ export function measureProximity(run, startYear, span) {
 export function findNearestYear(run, span) {
   const years = [getYear(span.start), getYear(span.end), getYear(span.end) + 1, getYear(span.start) - 1];
   return findMaximum(years, (year) => measureProximity(run, year, span));
+}
+
+export function hasWeekendDate(run, startYear) {
+  return run.entries.some((entry) => getWeekdayIndex(getEntryDate(entry, startYear)) >= SATURDAY_INDEX);
 }
 
 /** True when `run` prints weekdays and most of them are right for `startYear`. */

@@ -2,8 +2,8 @@ import { parseDateText } from '../grids/parseDateText';
 import { createCalendarDate } from './runYears';
 
 const MAX_TEXT_LENGTH = 300;
-const JANUARY = 1;
-const MARCH = 3;
+export const JANUARY = 1;
+export const MARCH = 3;
 const AUGUST = 8;
 
 const FULL_DATE =
@@ -33,9 +33,10 @@ function parseFullDate(text) {
 
 function parseAcademicYear(text) {
   const koreanMatch = KOREAN_ACADEMIC_YEAR.exec(text);
-  // A first semester can start in February.
-  if (koreanMatch)
+  if (koreanMatch) {
+    // A first semester can start in February.
     return { year: Number(`20${koreanMatch[1]}`), firstMonth: FIRST_SEMESTER.test(text) ? JANUARY : MARCH };
+  }
 
   const rangeMatch = YEAR_RANGE.exec(text);
   const isConsecutive = rangeMatch && Number(rangeMatch[2]) === Number(rangeMatch[1]) + 1;
