@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK } from '../timetable/dates';
 
 const STUDENT_GROUP = /\d ?학년(?!도)|[본예]과? ?\d|[a-z\d] ?[반조]|(?:year|group|class) ?[a-z\d]\b/;
 
-function describeSheet(sheet) {
+function createSheetEntry(sheet) {
   const days = sheet.grids.flatMap((grid) => grid.days);
   return {
     sheet,
@@ -48,7 +48,7 @@ function groupIntoOptions(entries) {
  * alternatives, each named by its first sheet. A sheet with no overlap and no student group is in every alternative.
  */
 export function chooseSheets(sheets, preferredName) {
-  const entries = removeTemplates(sheets.filter((sheet) => sheet.grids.length > 0).map(describeSheet));
+  const entries = removeTemplates(sheets.filter((sheet) => sheet.grids.length > 0).map(createSheetEntry));
   const overlapping = new Set(entries.filter((entry) => entries.some((other) => hasOverlap(entry, other))));
   if (overlapping.size === 0) return { sheetOptions: [], sheetName: null, sheets: entries.map(({ sheet }) => sheet) };
 

@@ -5,7 +5,7 @@ const DEFAULT_FIRST_START = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION = MINUTES_PER_HOUR;
 
 /** Gives an unnumbered slot the number that its times have in another grid, if it fits between its neighbors. */
-function borrowNumber(slot, slots, timedSlotsByStart) {
+function inferPeriodNumber(slot, slots, timedSlotsByStart) {
   if (slot.period !== null) return slot;
   const fitsInOrder = (period) =>
     slots.every(
@@ -30,7 +30,7 @@ function completeEndTimes(slots) {
   );
 }
 
-function borrowTimes(slot, source) {
+function inferTimes(slot, source) {
   if (source) return { ...slot, start: source.start, end: source.end };
   const start = DEFAULT_FIRST_START + (slot.period - 1) * DEFAULT_DURATION;
   return { ...slot, start, end: start + DEFAULT_DURATION, hasDefaultTimes: true };
@@ -50,7 +50,7 @@ export function resolvePeriods(grids) {
 
   function resolveTimes(slot) {
     if (slot.start === null) {
-      return borrowTimes(slot, latestSlotByPeriod.get(slot.period) ?? timedSlotsByPeriod.get(slot.period)?.[0]);
+      return inferTimes(slot, latestSlotByPeriod.get(slot.period) ?? timedSlotsByPeriod.get(slot.period)?.[0]);
     }
     latestSlotByPeriod.set(slot.period, slot);
     return slot;
@@ -59,7 +59,7 @@ export function resolvePeriods(grids) {
   return slotsByGrid.map((slots, gridIndex) => ({
     days: grids[gridIndex].days,
     periods: slots
-      .map((slot) => borrowNumber(slot, slots, timedSlotsByStart))
+      .map((slot) => inferPeriodNumber(slot, slots, timedSlotsByStart))
       .filter((slot) => slot.period !== null)
       .map(resolveTimes),
   }));

@@ -113,6 +113,16 @@ describe('arrangement of grids', () => {
   });
 
   test.each([
+    ['3/16(월)', SECOND_LABEL],
+    [NEXT_MONDAY, SECOND_LABEL],
+    ['3/16(월) 종강', FIRST_LABEL],
+  ])('reads a last week that holds only %s and %s', (dateText, label) => {
+    const { sessions } = parseRows([...GRID, ['', dateText], [label, '기말고사']]);
+
+    expect(sessions.at(-1)).toMatchObject({ date: NEXT_MONDAY, kind: 'exam' });
+  });
+
+  test.each([
     ['1-1', '1-2'],
     ['3/16 보강', '3/17 보강'],
   ])('reads %s and %s in a period row as sessions, not as a header', (first, second) => {
@@ -131,6 +141,7 @@ describe('refusals', () => {
   test.each([
     ['an empty sheet', []],
     ['bare hours as labels', [HEADER, [9, '생리학'], [10, '해부학']]],
+    ['an attendance sheet', [HEADER, ...Array.from({ length: 20 }, (_, index) => [index + 1, '출석', '결석'])]],
     ['weekdays with no dates', [['교시', '월', '화'], FIRST_ROW]],
     ['weekdays below a date of issue', [['작성일', MONDAY], ['교시', '월', '화'], FIRST_ROW, SECOND_ROW]],
     [

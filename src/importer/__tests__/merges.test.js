@@ -52,6 +52,19 @@ describe('merges', () => {
     ]);
   });
 
+  test('reads a captioned column beside an unmerged date as part of that day', () => {
+    const { sessions } = parseRows([
+      ['', MONDAY, '', TUESDAY],
+      ['', '주제', '담당교원', '주제', '담당교원'],
+      [FIRST_LABEL, '생리학', '한가람', '해부학', '서도하'],
+    ]);
+
+    expect(sessions).toMatchObject([
+      { date: MONDAY, rawText: '생리학\n한가람' },
+      { date: TUESDAY, rawText: '해부학\n서도하' },
+    ]);
+  });
+
   test.each([
     [
       'merged',
@@ -106,6 +119,17 @@ describe('repeated text', () => {
     ]);
 
     expect(sessions).toMatchObject([{ periodStart: 1, periodEnd: 3, startTime: '09:00', endTime: '13:50' }]);
+  });
+
+  test.each(['〃', '"', '″', '상동'])('continues an exam through the ditto mark %s', (dittoMark) => {
+    const timetable = parseRows([
+      HEADER,
+      [FIRST_LABEL, '기말고사'],
+      [SECOND_LABEL, dittoMark],
+      [THIRD_LABEL, dittoMark],
+    ]);
+
+    expect(describeSessions(timetable)).toEqual(['03-09 1-3 기말고사']);
   });
 
   test('keeps an exam that repeats after a free period as two exams', () => {

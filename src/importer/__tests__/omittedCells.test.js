@@ -5,16 +5,16 @@ import {
   HEADER,
   MONDAY,
   NEXT_HEADER,
-  NEXT_MONDAY,
   SECOND_LABEL,
   SECOND_ROW,
   THIRD_LABEL,
   TUESDAY,
 } from '../../../test/importer/gridRows';
-import { parseRows } from '../../../test/importer/sheets';
+import { createSheet, parseRows, TODAY } from '../../../test/importer/sheets';
+import { parseSheets } from '../parseSheets';
 
 describe('text that is not imported', () => {
-  test.each(['점심', '점 심 시 간', 'LUNCH', '점심 (12:00-13:00)', '-', '*', '0', ' \n'])(
+  test.each(['점심', '점 심 시 간', 'LUNCH', '점심 (12:00-13:00)', '-', '~', '*', '0', ' \n'])(
     'treats %j as blank',
     (text) => {
       const timetable = parseRows([HEADER, [FIRST_LABEL, '생리학', text]]);
@@ -32,6 +32,7 @@ describe('text that is not imported', () => {
   test.each([
     ['above the first period', [HEADER, ['', '기말고사'], FIRST_ROW], 'B2'],
     ['directly below the last period', [HEADER, FIRST_ROW, ['야간', '기말고사']], 'B3'],
+    ['that gives an exam and its time in a row of remarks', [HEADER, FIRST_ROW, ['비고', '', '재시험 18:00']], 'C3'],
     ['after a date', [['', MONDAY, '3/10(화) 기말고사'], FIRST_ROW], 'C1'],
   ])('warns of text %s', (_, rows, address) => {
     expect(parseRows(rows).warnings).toEqual([{ code: 'cellsWithoutPeriod', count: 1, addresses: [address] }]);
@@ -55,9 +56,15 @@ describe('text that is not imported', () => {
   });
 
   test('does not date the periods below an unreadable header by the header above', () => {
-    const { warnings } = parseRows([...GRID, ['', NEXT_MONDAY], [THIRD_LABEL, '기말고사']]);
+    const { warnings } = parseRows([...GRID, ['', '3-16'], [THIRD_LABEL, '기말고사']]);
 
     expect(warnings).toEqual([{ code: 'cellsWithoutDate', count: 1, addresses: ['B5'] }]);
+  });
+
+  test.each(['5주차', '4월'])('warns of a sheet named %s whose dates are unreadable', (name) => {
+    const sheets = [createSheet(GRID), createSheet([['교시', '6(월)', '7(화)'], FIRST_ROW], { name })];
+
+    expect(parseSheets(sheets, { today: TODAY }).warnings).toMatchObject([{ code: 'cellsWithoutDate', count: 1 }]);
   });
 
   test('warns of a week with no period labels', () => {

@@ -1,5 +1,12 @@
 import { normalizeText } from '../text';
-import { hasWeekNumber, isAxisCell, isBlankCell, isDetailCaption, isNoteOrTitle } from './cellRoles';
+import {
+  hasWeekOrMonthNumber,
+  isAxisCell,
+  isBlankCell,
+  isDetailCaption,
+  isNoteOrTitle,
+  isTimedExam,
+} from './cellRoles';
 import { findHeaders } from './findHeaders';
 import { findSlots } from './findSlots';
 import { listCellsWithoutDate, listCellsWithoutGrid, listCellsWithoutPeriod } from './omittedCells';
@@ -18,7 +25,7 @@ function listRowsBelow(rows, headers, headerIndex) {
 }
 
 /** Dates in a row with no period label start another week, even when they are not a readable header. */
-function cutAtNextDates(rows, labelColumns, dateCells) {
+function truncateAtNextDateRow(rows, labelColumns, dateCells) {
   const dayColumns = { left: dateCells[0].left, right: dateCells.at(-1).right };
   const isNewDate = (cell) => cell.date?.hasNote === false && cell.top > dateCells[0].top;
   const hasLabel = (row) => sliceRow(row, labelColumns).some((cell) => cell.label);
@@ -26,12 +33,17 @@ function cutAtNextDates(rows, labelColumns, dateCells) {
   return endIndex === -1 ? rows : rows.slice(0, endIndex);
 }
 
+/** True for a row with a note or a title, unless it also has a timed exam under a date. */
+function isNoteRow(row, labelColumns) {
+  const cells = row.cells.filter((cell) => cell.top === row.top);
+  if (cells.some((cell) => cell.left > labelColumns.right && isTimedExam(cell))) return false;
+  const spansGrid = (cell) => cell.left <= labelColumns.right && cell.right > labelColumns.right;
+  return cells.some((cell) => isNoteOrTitle(cell) || spansGrid(cell));
+}
+
 /** A grid's body runs to its last slot, and on to the first blank row, note, title or period of another table. */
 function listBodyRows(rowsBelow, slots, labelColumns) {
-  const spansGrid = (cell) => cell.left <= labelColumns.right && cell.right > labelColumns.right;
-  const endsBody = (row) =>
-    listPeriodCells(row, labelColumns).length > 0 ||
-    row.cells.some((cell) => cell.top === row.top && (isNoteOrTitle(cell) || spansGrid(cell)));
+  const endsBody = (row) => listPeriodCells(row, labelColumns).length > 0 || isNoteRow(row, labelColumns);
   let { bottom } = slots.at(-1);
   for (const row of rowsBelow) {
     if (row.top === bottom + 1 && !endsBody(row)) bottom += 1;
@@ -55,13 +67,23 @@ function listPrintedWeekdays(dateCell, adjacentRows) {
   return [...new Set(weekdayIndexes.filter((weekdayIndex) => weekdayIndex !== null))];
 }
 
+/** A day has the columns of its date, and the columns with a detail caption between that date and the next. */
+function findDayColumns(dateCell, nextDateCell, captionRows) {
+  const hasDetailCaption = (column) =>
+    listColumnCells(captionRows, { left: column, right: column }).some(isDetailCaption);
+  let { right } = dateCell;
+  while (right + 1 !== nextDateCell?.left && hasDetailCaption(right + 1)) right += 1;
+  return { left: dateCell.left, right };
+}
+
 /** Returns null for a date that is merged over several weekdays, which is a title. */
-function createDay(dateCell, { bodyRows, adjacentRows, slots }) {
+function createDay(dateCell, nextDateCell, { bodyRows, adjacentRows, captionRows, slots }) {
   const weekdayIndexes = listPrintedWeekdays(dateCell, adjacentRows);
   if (weekdayIndexes.length > 1 && dateCell.right > dateCell.left) return null;
 
-  const columnCells = listColumnCells(bodyRows, dateCell);
-  const captions = columnCells.filter((cell) => cell.top < slots[0].top && isDetailCaption(cell));
+  const columns = findDayColumns(dateCell, nextDateCell, captionRows);
+  const columnCells = listColumnCells(bodyRows, columns);
+  const captions = listColumnCells(captionRows, columns).filter(isDetailCaption);
   const isOutsideSlots = (cell) => cell.bottom < slots[0].top || cell.top > slots.at(-1).bottom;
   return {
     dateCell,
@@ -74,13 +96,15 @@ function createDay(dateCell, { bodyRows, adjacentRows, slots }) {
 function listGrids(rows) {
   const headers = findHeaders(rows);
   return headers.flatMap(({ rowIndex, labelColumns, dateCells }, headerIndex) => {
-    const rowsBelow = cutAtNextDates(listRowsBelow(rows, headers, headerIndex), labelColumns, dateCells);
+    const rowsBelow = truncateAtNextDateRow(listRowsBelow(rows, headers, headerIndex), labelColumns, dateCells);
     const slots = findSlots(rowsBelow, labelColumns);
     if (slots.length === 0) return [];
 
     const bodyRows = listBodyRows(rowsBelow, slots, labelColumns);
     const adjacentRows = [rows[rowIndex + 1], rows[rowIndex - 1]].filter((row) => row?.top < slots[0].top);
-    const days = dateCells.map((dateCell) => createDay(dateCell, { bodyRows, adjacentRows, slots })).filter(Boolean);
+    const captionRows = bodyRows.filter((row) => row.top < slots[0].top);
+    const layout = { bodyRows, adjacentRows, captionRows, slots };
+    const days = dateCells.map((dateCell, index) => createDay(dateCell, dateCells[index + 1], layout)).filter(Boolean);
     return days.length > 0 ? [{ labelColumns, slots, days }] : [];
   });
 }
@@ -106,12 +130,12 @@ function scanCells(cells) {
   };
 }
 
-/** Scans the transposed sheet too, unless the upright one clearly has a grid, and keeps the scan with more days. */
+/** Scans the transposed sheet too, unless the original one clearly has a grid, and keeps the scan with more days. */
 function scanBestOrientation(cells) {
-  const upright = scanCells(cells);
-  if (upright.grids.some((grid) => grid.days.length > 2)) return upright;
+  const original = scanCells(cells);
+  if (original.grids.some((grid) => grid.days.length > 2)) return original;
   const transposed = scanCells(transposeCells(cells));
-  return transposed.dayCount > upright.dayCount ? transposed : upright;
+  return transposed.dayCount > original.dayCount ? transposed : original;
 }
 
 /**
@@ -123,7 +147,7 @@ export function findGrids(sheet) {
   const cells = listCells(sheet);
   const searchName = normalizeText(sheet.name).toLowerCase();
   const scan = { name: sheet.name, searchName, ...scanBestOrientation(cells) };
-  // A sheet that is named for a week is part of the term even when its dates are unreadable.
-  const isUnreadWeek = scan.grids.length === 0 && hasWeekNumber(searchName);
-  return isUnreadWeek ? { ...scan, cellsWithoutDate: listCellsWithoutGrid(buildRows(cells)) } : scan;
+  // A sheet that is named for a week or a month is part of the term even when its dates are unreadable.
+  const isUnreadTermSheet = scan.grids.length === 0 && hasWeekOrMonthNumber(searchName);
+  return isUnreadTermSheet ? { ...scan, cellsWithoutDate: listCellsWithoutGrid(buildRows(cells)) } : scan;
 }

@@ -57,14 +57,22 @@ function listCandidates(rows, rowIndex) {
   return candidates;
 }
 
+function hasWeekdayOrYear({ weekdayIndex, readings }) {
+  return weekdayIndex !== null || Boolean(readings.monthFirst?.year);
+}
+
 /** True for session text that has the form of a date, such as '3/10 보강' or the section number '1-2'. */
 function isSessionText(rows, { rowIndex, labelColumns, dateCells }) {
   const ownLabels = sliceRow(rows[rowIndex], labelColumns).filter((cell) => cell.label);
   if (ownLabels.some(({ label }) => !label.isBareNumber)) return true;
-  if (dateCells.length === 1 && dateCells[0].date.hasNote) return true;
-  if (dateCells.length > 1 && ownLabels.length === 0) return false;
 
-  // A single date, or dates beside a bare number, are a header only above the first period of a day.
+  const isSingleDate = dateCells.length === 1;
+  const { date } = dateCells[0];
+  if (isSingleDate && date.hasNote && date.weekdayIndex === null) return true;
+  const isUnambiguous = !isSingleDate || (!date.hasNote && hasWeekdayOrYear(date));
+  if (isUnambiguous && ownLabels.length === 0) return false;
+
+  // Any other single date, or dates beside a bare number, are a header only above the first period of a day.
   const [firstSlot] = findSlots(listNextRows(rows, rowIndex), labelColumns);
   return !firstSlot || firstSlot.period > 1;
 }
@@ -75,7 +83,7 @@ function isSessionList({ firstPeriodRow, dateCells }) {
 }
 
 /** Returns the fewest days from `date` to `nextDate` that a field order gives. */
-function measureStep(date, nextDate) {
+function countDaysToNext(date, nextDate) {
   const orders = Object.keys(date.readings).filter((order) => date.readings[order] && nextDate.readings[order]);
   return Math.min(...orders.map((order) => countDaysForward(date.readings[order], nextDate.readings[order])));
 }
@@ -83,10 +91,10 @@ function measureStep(date, nextDate) {
 /** False for a term's first and last dates, and for weekly dates over bare numbers, which are a rotation of groups. */
 function hasDayColumns({ labelColumns, firstPeriodRow, dateCells }) {
   const hasBareNumbers = listPeriodCells(firstPeriodRow, labelColumns).every((cell) => cell.label.isBareNumber);
-  const maxStep = hasBareNumbers ? DAYS_PER_WEEK - 1 : DAYS_PER_WEEK;
+  const maxDayCount = hasBareNumbers ? DAYS_PER_WEEK - 1 : DAYS_PER_WEEK;
   // The date in between may be mistyped, so each date is compared with the next two.
   const hasNearDate = (cell, index) =>
-    dateCells.slice(index + 1, index + 3).some((next) => measureStep(cell.date, next.date) <= maxStep);
+    dateCells.slice(index + 1, index + 3).some((next) => countDaysToNext(cell.date, next.date) <= maxDayCount);
   return dateCells.length === 1 || dateCells.some(hasNearDate);
 }
 

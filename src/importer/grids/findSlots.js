@@ -8,6 +8,8 @@ const EARLIEST_REGULAR_START = 8 * MINUTES_PER_HOUR;
 const LATEST_START = 22 * MINUTES_PER_HOUR;
 // Bare numbers that start this high are hours of the day.
 const MIN_BARE_HOUR = 8;
+// With the default times, a later period would start after midnight.
+const MAX_UNTIMED_PERIOD = 15;
 // The numbering may skip the lunch hour.
 const MAX_BARE_NUMBER_STEP = 2;
 
@@ -102,6 +104,13 @@ function listSlots(labels) {
   return slots;
 }
 
+/** True for bare numbers that are hours of the day, or the row numbers of a list such as a class roster. */
+function hasNonPeriodNumbers(slots) {
+  if (!slots[0]?.isBareNumber) return false;
+  const isUntimed = slots.every((slot) => slot.start === null);
+  return slots[0].period >= MIN_BARE_HOUR || (isUntimed && slots.at(-1).period > MAX_UNTIMED_PERIOD);
+}
+
 /**
  * Returns the labelled row ranges below a header as slots, `{ top, bottom, period, isBareNumber, start, end }`.
  * `start` and `end` are null where the label has no such time, and `period` is null for an unnumbered slot among
@@ -109,7 +118,7 @@ function listSlots(labels) {
  */
 export function findSlots(rows, labelColumns) {
   const slots = listSlots(joinTimeRows(listLabels(rows, labelColumns)));
-  if (slots[0]?.isBareNumber && slots[0].period >= MIN_BARE_HOUR) return [];
+  if (hasNonPeriodNumbers(slots)) return [];
   const isNumbered = slots.some((slot) => slot.period !== null);
   return isNumbered ? slots : slots.map((slot, index) => ({ ...slot, period: index + 1 }));
 }

@@ -2,7 +2,7 @@
 import { isAxisCell, isNoteOrTitle } from './cellRoles';
 import { sliceRow } from './sheetCells';
 
-function createLabelTest(grids) {
+function createLabelPredicate(grids) {
   const labelColumns = new Set();
   for (const grid of grids) {
     for (let column = grid.labelColumns.left; column <= grid.labelColumns.right; column += 1) labelColumns.add(column);
@@ -25,7 +25,7 @@ function listCellsAfterLabels(rows, isLabel, datedCells) {
 
 /** Returns the text to the right of a period label and under no date, as in a week whose header is unreadable. */
 export function listCellsWithoutDate(rows, grids, datedCells) {
-  return listCellsAfterLabels(rows, createLabelTest(grids), datedCells);
+  return listCellsAfterLabels(rows, createLabelPredicate(grids), datedCells);
 }
 
 /** Returns the text to the right of any period label, for a sheet with no grid. */

@@ -4,7 +4,7 @@ import { normalizeText } from '../text';
 import { parseDateText } from './parseDateText';
 import { parsePeriodLabel } from './parsePeriodLabel';
 
-const PLACEHOLDER_ONLY = /^[ *._/·–—−ー―─-]*$/;
+const PLACEHOLDER_ONLY = /^[ *._/·~∼〜–—−ー―─-]*$/;
 
 function analyzeText(rawText) {
   const text = normalizeText(rawText);
