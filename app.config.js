@@ -71,7 +71,6 @@ const localPlugins = [
   ['./plugins/withMidnightWidgetUpdates', { widgetNames: WIDGETS.map(({ name }) => name) }],
   './plugins/withLauncherImageProvider',
   ['./plugins/withNotificationIcon', { iconPath: './assets/icons/notification.png' }],
-  './plugins/withRestoredActivityIntents',
   './plugins/withoutPushEntitlement',
   [
     './plugins/withStringCatalog',
