@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { logError } from '../context/logError';
 import { useServices } from '../context/ServicesContext';
-
-// Import Review reports a file with no uri as one that could not be opened.
-const UNAVAILABLE_FILE = { uri: null, name: null };
+import { UNAVAILABLE_FILE } from '../services/incomingFiles';
 
 /** `chooseFile` opens the system picker, and then Import Review for the chosen file. */
 export function useFilePicker() {

@@ -18,6 +18,7 @@ function normalizeDirectoryUri(uri) {
 
 /** Returns false for a `uri` that can be the user's own file, which the app must never delete. */
 export function isTemporaryCopy(uri) {
+  if (!uri.startsWith('file:')) return false;
   const parentUri = normalizeDirectoryUri(Paths.dirname(uri));
   return getTemporaryDirectories().some((directory) => normalizeDirectoryUri(directory.uri) === parentUri);
 }

@@ -1,7 +1,6 @@
 // Follows ExpoShareIntentModule.swift and ExpoShareIntentModule.kt of expo-share-intent.
 import { act, render } from '@testing-library/react-native';
 import { EventEmitter } from 'expo';
-import { Platform } from 'react-native';
 
 const SHARE_KEY = 'blockbellShareKey';
 
@@ -13,11 +12,10 @@ function deliverStoredShare() {
 }
 
 export const ShareIntentModule = Object.assign(new EventEmitter(), {
-  // iOS delivers a stored share on every request until it is cleared. Android delivers it once.
+  // iOS delivers a stored share on every request until it is cleared.
   async getShareIntent() {
     await Promise.resolve();
     deliverStoredShare();
-    if (Platform.OS === 'android') storedShare = null;
   },
   clearShareIntent(key) {
     if (key === SHARE_KEY) storedShare = null;
@@ -37,7 +35,7 @@ export function hasStoredShare() {
   return storedShare !== null;
 }
 
-/** On Android, MainActivity stores a share to a running app, and the module delivers it without a request. */
+/** On Android, the module delivers a share to a running app without a request. */
 export async function deliverNewIntent(share) {
   storeShare(share);
   await act(async () => deliverStoredShare());

@@ -1,10 +1,22 @@
-import { deliverNewIntent, mountSubscription, storeShare } from '../../../test/mocks/shareIntent';
+import { deliverNewIntent, mountSubscription } from '../../../test/mocks/shareIntent';
 import { shareIntake } from '../shareIntake';
 
 jest.mock('expo-share-intent', () => require('../../../test/mocks/shareIntent'));
-jest.mock('expo-linking', () => ({ useLinkingURL: () => null }));
+
+// expo-sharing retains the latest share intent until it is cleared. This is its payloads, or the error of reading it.
+let mockRetainedShare;
+jest.mock('expo-sharing', () => ({
+  async getResolvedSharedPayloadsAsync() {
+    if (mockRetainedShare instanceof Error) throw mockRetainedShare;
+    return mockRetainedShare;
+  },
+  clearSharedPayloads() {
+    mockRetainedShare = [];
+  },
+}));
 
 const CONTENT_URI = 'content://com.example.chat/files/42';
+const RETAINED_PAYLOAD = { value: CONTENT_URI, originalName: 'term.xlsx', shareType: 'file' };
 
 function createFileInfo(fileName, filePath = `/mock/cache/${fileName}`) {
   return { contentUri: CONTENT_URI, filePath, fileName };
@@ -21,15 +33,17 @@ async function shareToRunningApp(...events) {
   return reportedFiles;
 }
 
-beforeEach(() => storeShare(null));
+beforeEach(() => {
+  mockRetainedShare = [];
+});
 afterEach(() => jest.restoreAllMocks());
 
-test('reports the file that started the app', async () => {
-  storeShare({ events: [createSendEvent(createFileInfo('term.xlsx'))] });
+test('reports a file that was shared before JavaScript started', async () => {
+  mockRetainedShare = [RETAINED_PAYLOAD];
 
   const { reportedFiles } = await mountSubscription(shareIntake.Subscription);
 
-  expect(reportedFiles).toEqual([{ uri: 'file:///mock/cache/term.xlsx', name: 'term.xlsx' }]);
+  expect(reportedFiles).toEqual([{ uri: CONTENT_URI, name: 'term.xlsx' }]);
 });
 
 test('reports each share of the same file to a running app', async () => {
@@ -42,6 +56,7 @@ test('reports each share of the same file to a running app', async () => {
 
 test('does not report a share again after a remount', async () => {
   const { unmount } = await mountSubscription(shareIntake.Subscription);
+  mockRetainedShare = [RETAINED_PAYLOAD];
   await deliverNewIntent({ events: [createSendEvent(createFileInfo('term.xlsx'))] });
   unmount();
 
@@ -93,7 +108,7 @@ test.each([
 
 test('reports a null uri when the sender denies access to the file', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  storeShare({ exception: new Error('java.lang.SecurityException: Permission Denial') });
+  mockRetainedShare = new Error('java.lang.SecurityException: Permission Denial');
 
   const { reportedFiles } = await mountSubscription(shareIntake.Subscription);
 
