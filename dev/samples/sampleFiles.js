@@ -11,7 +11,7 @@ const REVISED_EXAMS = [
   { subject: 'immunology', weekNumber: 15, weekday: 4, periodStart: 1, periodEnd: 2 },
 ];
 
-export function getSampleTermStart(today) {
+function getSampleTermStart(today) {
   return addDays(getWeekStart(today), -(CURRENT_WEEK_NUMBER - 1) * DAYS_PER_WEEK);
 }
 

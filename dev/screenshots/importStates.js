@@ -54,6 +54,13 @@ export const IMPORT_STATES = {
   },
   'review-revision': createRevisionState(createRevisionBytes),
   'review-no-changes': createRevisionState(createTermBytes),
+  'review-switched-off-exam': async (app) => {
+    await importSample(app);
+    await app.openSession(new RegExp(`, ${app.getText('kinds.exam')}$`));
+    await app.page.getByRole('switch').click();
+    await app.openApp();
+    await app.reviewRevision(FILE_NAMES[app.language], createTermBytes(app.language, TODAY));
+  },
   'review-saving': createSaveState('pending'),
   'review-save-failed': createSaveState('rejected'),
   'refusal-no-date-header': createRefusalState('seating-plan.xlsx', createSeatingPlanBytes),

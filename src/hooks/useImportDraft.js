@@ -11,9 +11,9 @@ import { useWorkbook } from './useWorkbook';
 function buildDraft(sheets, sheetName, importOptions) {
   try {
     const parsedTerm = parseSheets(sheets, { today: getLocalDate(importOptions.now), sheetName });
-    const { timetable, examChanges } = prepareImport(parsedTerm, importOptions);
-    if (!isWithinSizeLimit(timetable)) return { refusalCode: 'timetableTooLarge' };
-    return { timetable, examChanges, warnings: parsedTerm.warnings, sheetOptions: parsedTerm.sheetOptions };
+    const preparedImport = prepareImport(parsedTerm, importOptions);
+    if (!isWithinSizeLimit(preparedImport.timetable)) return { refusalCode: 'timetableTooLarge' };
+    return { ...preparedImport, warnings: parsedTerm.warnings, sheetOptions: parsedTerm.sheetOptions };
   } catch (error) {
     if (error instanceof ImportError) return { refusalCode: error.code };
     throw error;
@@ -22,7 +22,7 @@ function buildDraft(sheets, sheetName, importOptions) {
 
 /**
  * Reads `file` without changing stored data. `draft` is null while reading, then
- * `{ timetable, examChanges, warnings, sheetOptions }` or `{ refusalCode }`.
+ * `{ timetable, examChanges, switchedOffExams, warnings, sheetOptions }` or `{ refusalCode }`.
  */
 export function useImportDraft(file, fileName, importId) {
   const { clock } = useServices();

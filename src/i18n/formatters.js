@@ -18,7 +18,7 @@ export function formatPeriods({ periodStart, periodEnd }, { getText }) {
   return getText(periodStart === periodEnd ? 'session.period' : 'session.periods', { periodStart, periodEnd });
 }
 
-export function formatTimeRange({ startTime, endTime }) {
+export function formatSessionTimes({ startTime, endTime }) {
   return `${startTime}–${endTime}`;
 }
 
@@ -31,5 +31,5 @@ export function formatTermRange({ termStart, termEnd }, { formatDate }) {
 
 /** Appends the time range to `dateText`, unless the exam has no known time. */
 export function formatExamSchedule(exam, session, dateText, separator = ' · ') {
-  return joinParts([dateText, exam.startTime && formatTimeRange(session)], separator);
+  return joinParts([dateText, exam.startTime && formatSessionTimes(session)], separator);
 }

@@ -29,7 +29,7 @@ function TabButton({ routeName, isSelected, onPress }) {
       <AppText
         variant={isSelected ? 'footnoteStrong' : 'footnote'}
         color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+        maxFontScale={MAX_FONT_SCALES.display}
       >
         {label}
       </AppText>

@@ -11,7 +11,7 @@ export function WeekScreen({ route }) {
   return (
     <Screen isTab>
       {/* The pager reads its initial page once, so each import and each widget tap remounts it. */}
-      <WeekBrowser key={`${timetable.importRecord.id}:${requestId}`} timetable={timetable} initialDate={date} />
+      <WeekBrowser key={`${timetable.importRecord.id}:${requestId}`} timetable={timetable} requestedDate={date} />
       <AdCard />
     </Screen>
   );

@@ -20,7 +20,7 @@ export function WelcomeScreen() {
           <AppText variant="headerTitle">{getText('common.appName')}</AppText>
         </View>
         <WelcomeIllustration />
-        <AppText role="heading" variant="screenTitle" allowFontScaling={false}>
+        <AppText role="heading" variant="screenTitle" maxFontScale={1}>
           {getText('welcome.headline')}
         </AppText>
         <AppText color="textSecondary" style={styles.body}>

@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createPaperTheme } from './libraryThemes';
@@ -12,12 +12,13 @@ const ThemeContext = createContext(null);
 
 export function ThemeProvider({ children }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
   const theme = useMemo(() => {
     const pressedStyle = isMotionReduced ? STATIC_PRESS_STYLE : SCALED_PRESS_STYLE;
-    return { scheme, colors: COLORS[scheme], isMotionReduced, pressedStyle };
-  }, [scheme, isMotionReduced]);
+    return { scheme, colors: COLORS[scheme], fontScale, isMotionReduced, pressedStyle };
+  }, [scheme, fontScale, isMotionReduced]);
 
   return (
     <ThemeContext value={theme}>

@@ -45,6 +45,12 @@ const KOREAN_TEXT_STYLES = {
 
 export const TEXT_STYLES = { en: ENGLISH_TEXT_STYLES, ko: KOREAN_TEXT_STYLES };
 
-export function getMaxFontScale({ fontSize }) {
+function getMaxFontScale({ fontSize }) {
   return fontSize >= MIN_DISPLAY_FONT_SIZE ? MAX_FONT_SCALES.display : MAX_FONT_SCALES.body;
+}
+
+/** Applies the system `fontScale` up to a maximum. On Android, maxFontSizeMultiplier would not limit the line height. */
+export function scaleTextStyle(textStyle, fontScale, maxFontScale = getMaxFontScale(textStyle)) {
+  const scale = Math.min(fontScale, maxFontScale);
+  return { ...textStyle, fontSize: textStyle.fontSize * scale, lineHeight: textStyle.lineHeight * scale };
 }

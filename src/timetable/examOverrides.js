@@ -1,33 +1,49 @@
 // An exam override is the user's choice on the Exam switch: `{ date, rawText, kind, isTextUnique }`.
 import { listExams } from './exams';
+import { groupItems } from './groupItems';
 import { joinConsecutiveExams } from './joinConsecutiveExams';
+import { getTextKey } from './sessions';
 
-function isTextUnique(sessions, rawText) {
-  return sessions.filter((session) => session.rawText === rawText).length === 1;
+function hasSingleDate(sessions) {
+  return sessions.every((session) => session.date === sessions[0].date);
 }
 
 /**
- * An override follows its cell to another date only when rawText is unique both in the file where the choice was made
- * and in `sessions`. Otherwise it could switch off a different exam that has the same text.
+ * An override follows its cell to another date only when the text is on a single date both in the file where the
+ * choice was made and in the current one. Otherwise it could switch off a different exam that has the same text.
  */
-function isOverrideOf(override, session, sessions) {
-  if (override.rawText !== session.rawText) return false;
-  return override.date === session.date || (override.isTextUnique && isTextUnique(sessions, session.rawText));
+function listOverriddenSessions(override, sessionsByTextKey) {
+  const sameTextSessions = sessionsByTextKey.get(getTextKey(override)) ?? [];
+  if (override.isTextUnique && hasSingleDate(sameTextSessions)) return sameTextSessions;
+  return sameTextSessions.filter((session) => session.date === override.date);
 }
 
-/** Returns a copy of `overrides` that gives `session`, one of the stored `sessions`, the given `kind`. */
-export function replaceExamOverride(overrides, sessions, session, kind) {
-  const { date, rawText } = session;
-  const otherOverrides = overrides.filter((override) => !isOverrideOf(override, session, sessions));
-  return [...otherOverrides, { date, rawText, kind, isTextUnique: isTextUnique(sessions, rawText) }];
+/** Returns a copy of `overrides` that gives `session` the given `kind`. `storedSessions` have no override applied. */
+export function replaceExamOverride(overrides, storedSessions, session, kind) {
+  const sessionsByTextKey = groupItems(storedSessions, getTextKey);
+  const otherOverrides = overrides.filter(
+    (override) => !listOverriddenSessions(override, sessionsByTextKey).some(({ id }) => id === session.id),
+  );
+  const isTextUnique = hasSingleDate(sessionsByTextKey.get(getTextKey(session)));
+  return [...otherOverrides, { date: session.date, rawText: session.rawText, kind, isTextUnique }];
+}
+
+function overrideSessionKinds({ sessions, periods }, overrides) {
+  if (overrides.length === 0) return sessions;
+  const sessionsByTextKey = groupItems(sessions, getTextKey);
+  const kindBySession = new Map(
+    overrides.flatMap((override) =>
+      listOverriddenSessions(override, sessionsByTextKey).map((session) => [session, override.kind]),
+    ),
+  );
+  const overriddenSessions = sessions.map((session) =>
+    kindBySession.has(session) ? { ...session, kind: kindBySession.get(session) } : session,
+  );
+  return joinConsecutiveExams(overriddenSessions, periods);
 }
 
 /** Returns the timetable that the screens, reminders, widgets and calendar file use. */
 export function applyExamOverrides(storedTimetable, overrides) {
-  const overriddenSessions = storedTimetable.sessions.map((session) => {
-    const override = overrides.find((candidate) => isOverrideOf(candidate, session, storedTimetable.sessions));
-    return override ? { ...session, kind: override.kind } : session;
-  });
-  const sessions = joinConsecutiveExams(overriddenSessions, storedTimetable.periods);
+  const sessions = overrideSessionKinds(storedTimetable, overrides);
   return { ...storedTimetable, sessions, exams: listExams(sessions, storedTimetable.exams) };
 }

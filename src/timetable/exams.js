@@ -1,3 +1,5 @@
+import { isExam } from './sessions';
+
 function createExam({ id, importId, date, startTime, hasDefaultTimes, title }) {
   return {
     id,
@@ -15,9 +17,7 @@ function createExam({ id, importId, date, startTime, hasDefaultTimes, title }) {
 /** Returns an exam for each exam session. A session that has one in `storedExams` keeps it, and so its id. */
 export function listExams(sessions, storedExams) {
   const storedExamBySessionId = new Map(storedExams.map((exam) => [exam.sessionId, exam]));
-  return sessions
-    .filter((session) => session.kind === 'exam')
-    .map((session) => storedExamBySessionId.get(session.id) ?? createExam(session));
+  return sessions.filter(isExam).map((session) => storedExamBySessionId.get(session.id) ?? createExam(session));
 }
 
 export function findExamSession(sessions, exam) {

@@ -1,4 +1,4 @@
-const WHITESPACE_PATTERN = /\s/g;
+import { getTextKey, isExam } from './sessions';
 
 function findNextPeriod(periods, { weekIndex, periodEnd }) {
   return periods.find((entry) => entry.weekIndex === weekIndex && entry.period > periodEnd)?.period;
@@ -8,9 +8,9 @@ function findNextPeriod(periods, { weekIndex, periodEnd }) {
 export function joinConsecutiveExams(sessions, periods) {
   const latestExamByKey = new Map();
   return sessions.flatMap((session) => {
-    if (session.kind !== 'exam') return [session];
+    if (!isExam(session)) return [session];
 
-    const key = `${session.date} ${session.rawText.normalize('NFKC').replace(WHITESPACE_PATTERN, '')}`;
+    const key = `${session.date} ${getTextKey(session)}`;
     const previousExam = latestExamByKey.get(key);
     if (previousExam && findNextPeriod(periods, previousExam) === session.periodStart) {
       previousExam.periodEnd = session.periodEnd;

@@ -1,6 +1,8 @@
+import { isUpcoming } from './countdown';
 import { getLocalDate } from './dates';
 import { listExamChanges, matchExams } from './examChanges';
 import { applyExamOverrides } from './examOverrides';
+import { isExam } from './sessions';
 
 function createImportRecord(parsedTerm, source, currentTimetable, now) {
   return {
@@ -19,6 +21,14 @@ function createImportRecord(parsedTerm, source, currentTimetable, now) {
   };
 }
 
+/** Returns the upcoming sessions that the file names as exams and an exam override gives another kind. */
+function listSwitchedOffExams(fileSessions, overriddenSessions, today) {
+  const fileExamIds = new Set(fileSessions.filter(isExam).map((session) => session.id));
+  return overriddenSessions.filter(
+    (session) => fileExamIds.has(session.id) && !isExam(session) && isUpcoming(session, today),
+  );
+}
+
 /**
  * Turns `parsedTerm`, the result of `parseSheets`, into the `timetable` to store, and lists its `examChanges` against
  * `currentTimetable` (null on a first import). `source` is `{ importId, fileName, sourcePath }`.
@@ -28,8 +38,8 @@ export function prepareImport(parsedTerm, { source, currentTimetable, examOverri
   const today = getLocalDate(now);
   const sessions = parsedTerm.sessions.map((session, index) => ({ id: `${importId}-${index}`, importId, ...session }));
   const periods = parsedTerm.periods.map((period) => ({ importId, ...period }));
-  const newExams = applyExamOverrides({ sessions, periods, exams: [] }, examOverrides).exams;
-  const pairs = matchExams(currentTimetable?.exams ?? [], newExams, today);
+  const overriddenTerm = applyExamOverrides({ sessions, periods, exams: [] }, examOverrides);
+  const pairs = matchExams(currentTimetable?.exams ?? [], overriddenTerm.exams, today);
 
   const timetable = {
     importRecord: createImportRecord(parsedTerm, source, currentTimetable, now),
@@ -40,5 +50,9 @@ export function prepareImport(parsedTerm, { source, currentTimetable, examOverri
       .map(({ oldExam, newExam }) => ({ ...newExam, id: (oldExam ?? newExam).id })),
     periods,
   };
-  return { timetable, examChanges: currentTimetable ? listExamChanges(pairs, today) : null };
+  return {
+    timetable,
+    examChanges: currentTimetable ? listExamChanges(pairs, today) : null,
+    switchedOffExams: listSwitchedOffExams(sessions, overriddenTerm.sessions, today),
+  };
 }

@@ -1,4 +1,14 @@
 const CLASS_KINDS = ['lecture', 'practical', 'pbl'];
+const WHITESPACE_PATTERN = /\s/g;
+
+export function isExam(session) {
+  return session.kind === 'exam';
+}
+
+/** Two cells have the same key when their `rawText` differs only in white space or Unicode form. */
+export function getTextKey({ rawText }) {
+  return rawText.normalize('NFKC').replace(WHITESPACE_PATTERN, '');
+}
 
 /** Exams, holidays and self-study are sessions but not classes. */
 export function countClasses(sessions) {
@@ -6,8 +16,11 @@ export function countClasses(sessions) {
 }
 
 /** Returns the element of `sessions` that now holds the cell of `session`, which the Exam switch may have joined. */
-export function findCurrentSession(sessions, { date, rawText, periodStart }) {
+export function findCurrentSession(sessions, session) {
   return sessions.find(
-    (session) => session.date === date && session.rawText === rawText && session.periodEnd >= periodStart,
+    (candidate) =>
+      candidate.date === session.date &&
+      candidate.periodEnd >= session.periodStart &&
+      getTextKey(candidate) === getTextKey(session),
   );
 }

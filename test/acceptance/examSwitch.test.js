@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   relaunchApp,
+  reviewCells,
 } from './appDriver';
 
 const OSCE = { date: '2026-03-12', text: 'OSCE' };
@@ -82,6 +83,16 @@ describe('turning the Exam switch off', () => {
     await toggleExamSwitch(/Mock exam lab, Exam$/);
 
     expect(screen.getByRole('button', { name: /Mock exam lab, Practical$/ })).toBeOnTheScreen();
+  });
+
+  test('is named in Import Review when a revision moves the cell', async () => {
+    const services = await launchWithCells([FALSE_EXAM]);
+    await toggleExamSwitch(/Mock exam lab, Exam$/);
+
+    await reviewCells(services, [{ ...FALSE_EXAM, date: '2026-03-26' }]);
+
+    expect(screen.getByText('Exam stays turned off for these cells')).toBeOnTheScreen();
+    expect(screen.getByText(/^Mock exam lab · Thu 3\/26/)).toBeOnTheScreen();
   });
 
   test('cancels the reminder', async () => {

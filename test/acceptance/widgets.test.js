@@ -108,6 +108,15 @@ describe.each([
   });
 });
 
+test('a week link that Android replays in a later week opens the current week', async () => {
+  const services = await launchWithCells(CELLS);
+  setClock('2026-03-17T09:00');
+
+  await openUrlCold(services, 'blockbell://week/2026-03-09');
+
+  expect(screen.getByRole('heading', { name: 'Week 2 · 3/16–3/22' })).toBeOnTheScreen();
+});
+
 test('a repeated tap on the same widget returns to its week', async () => {
   const services = await launchWithCells(CELLS);
   await openUrlWarm(services, 'blockbell://week/2026-03-09');

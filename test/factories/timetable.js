@@ -16,6 +16,7 @@ function createSession({ periodStart = 1, periodEnd = periodStart, title = 'Anat
     periodEnd,
     startTime: getPeriodTimes(periodStart).startTime,
     endTime: getPeriodTimes(periodEnd).endTime,
+    hasDefaultTimes: false,
     title,
     professor: null,
     kind: 'lecture',

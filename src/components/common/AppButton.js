@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import { useTheme } from '../../theme/ThemeContext';
 import { FONTS, MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
-import { MAX_FONT_SCALES } from '../../theme/typography';
+import { MAX_FONT_SCALES, scaleTextStyle } from '../../theme/typography';
 import { Icon } from './Icon';
 
 const VARIANTS = {
@@ -15,7 +15,7 @@ const VARIANTS = {
 };
 
 export function AppButton({ variant = 'primary', label, icon, isDisabled = false, isLoading = false, onPress }) {
-  const { colors, pressedStyle } = useTheme();
+  const { colors, fontScale, pressedStyle } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
   const { mode, fill, content, minHeight } = VARIANTS[variant];
 
@@ -29,10 +29,10 @@ export function AppButton({ variant = 'primary', label, icon, isDisabled = false
         disabled={isDisabled}
         loading={isLoading}
         accessibilityLabel={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+        maxFontSizeMultiplier={1}
         style={styles.button}
         contentStyle={{ minHeight }}
-        labelStyle={styles.label}
+        labelStyle={scaleTextStyle(styles.label, fontScale, MAX_FONT_SCALES.display)}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
         onPress={onPress}

@@ -7,7 +7,7 @@ export function Badge({ label, fillColor, textColor, children }) {
   return (
     <View style={[styles.badge, { backgroundColor: fillColor }]}>
       {children}
-      <AppText variant="footnoteStrong" maxFontSizeMultiplier={MAX_FONT_SCALES.display} style={{ color: textColor }}>
+      <AppText variant="footnoteStrong" maxFontScale={MAX_FONT_SCALES.display} style={{ color: textColor }}>
         {label}
       </AppText>
     </View>

@@ -16,7 +16,7 @@ export function CapsuleButton({ label, icon, fill = 'surface', color = 'primary'
           variant="secondaryStrong"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+          maxFontScale={MAX_FONT_SCALES.display}
           style={styles.label}
         >
           {label}

@@ -3,7 +3,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { RADII } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-export function SelectableTextBox({ label, text }) {
+export function SelectableTextBox({ label, text, maxFontScale }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.box, { backgroundColor: colors.surfaceMuted }]}>
@@ -13,7 +13,13 @@ export function SelectableTextBox({ label, text }) {
         </AppText>
       )}
       {/* Takes the touch responder, or the enclosing sheet's drag gesture would cancel the long press. */}
-      <AppText selectable variant="paragraph" onStartShouldSetResponder={() => true}>
+      <AppText
+        selectable
+        accessibilityRole="text"
+        maxFontScale={maxFontScale}
+        variant="paragraph"
+        onStartShouldSetResponder={() => true}
+      >
         {text}
       </AppText>
     </View>

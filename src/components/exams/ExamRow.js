@@ -15,15 +15,10 @@ function DateTile({ date }) {
   const { formatDate } = useTranslator();
   return (
     <View style={[styles.dateTile, { backgroundColor: colors.surfaceMuted }]}>
-      <AppText
-        variant="footnote"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
-        style={styles.month}
-      >
+      <AppText variant="footnote" color="textSecondary" maxFontScale={MAX_FONT_SCALES.display} style={styles.month}>
         {formatDate(date, 'monthShort')}
       </AppText>
-      <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALES.display} style={styles.day}>
+      <AppText variant="bodyStrong" maxFontScale={MAX_FONT_SCALES.display} style={styles.day}>
         {getDayOfMonth(date)}
       </AppText>
     </View>

@@ -17,7 +17,7 @@ function Statistic({ count, unitKey, color }) {
       <AppText variant="largeNumber" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {count}
       </AppText>
-      <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
+      <AppText variant="secondary" color="textSecondary" maxFontScale={MAX_FONT_SCALES.display}>
         {unit}
       </AppText>
     </View>

@@ -47,7 +47,7 @@ function SpreadsheetCell({ label, width = 54 }) {
       ]}
     >
       {isHeader ? (
-        <AppText variant="footnoteStrong" color="textSecondary" allowFontScaling={false} style={styles.cellLabel}>
+        <AppText variant="footnoteStrong" color="textSecondary" maxFontScale={1} style={styles.cellLabel}>
           {label}
         </AppText>
       ) : (

@@ -2,6 +2,7 @@ import { logError } from '../../context/logError';
 import { useServices } from '../../context/ServicesContext';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { MAX_FONT_SCALES } from '../../theme/typography';
 import { AppButton } from '../common/AppButton';
 import { LinkRow } from '../common/LinkRow';
 import { SelectableTextBox } from '../common/SelectableTextBox';
@@ -30,7 +31,7 @@ export function ContactRow() {
     <>
       <LinkRow icon="mail" title={getText('contact.title')} onPress={composeMail} />
       <Sheet sheet={sheet} title={getText('contact.noMailTitle')} message={getText('contact.noMailBody', { version })}>
-        <SelectableTextBox text={contactAddress} />
+        <SelectableTextBox text={contactAddress} maxFontScale={MAX_FONT_SCALES.display} />
         <AppButton variant="tonal" label={getText('common.done')} onPress={sheet.closeSheet} />
       </Sheet>
     </>

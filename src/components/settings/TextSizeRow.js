@@ -16,7 +16,7 @@ function Segment({ label, isSelected, onPress }) {
         <AppText
           variant={isSelected ? 'captionStrong' : 'caption'}
           color={isSelected ? 'surface' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+          maxFontScale={MAX_FONT_SCALES.display}
         >
           {label}
         </AppText>

@@ -20,15 +20,10 @@ export function AdCard() {
     <Card style={styles.card}>
       <IconTile icon="bookOpen" tone="primary" size={38} />
       <View style={styles.text}>
-        <AppText variant="secondaryStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
+        <AppText variant="secondaryStrong" numberOfLines={1} maxFontScale={MAX_FONT_SCALES.display}>
           {ad.title}
         </AppText>
-        <AppText
-          variant="footnote"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
-        >
+        <AppText variant="footnote" color="textSecondary" numberOfLines={1} maxFontScale={MAX_FONT_SCALES.display}>
           {ad.body}
         </AppText>
       </View>

@@ -17,7 +17,7 @@ export function CountdownChip({ title, daysLeft }) {
         variant="footnoteStrong"
         color={tokens.text}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+        maxFontScale={MAX_FONT_SCALES.display}
         style={styles.title}
       >
         {title}
@@ -26,7 +26,7 @@ export function CountdownChip({ title, daysLeft }) {
         variant="secondaryStrong"
         color={tokens.count}
         style={styles.count}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.display}
+        maxFontScale={MAX_FONT_SCALES.display}
       >
         {formatCountdown(daysLeft)}
       </AppText>

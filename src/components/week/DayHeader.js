@@ -22,15 +22,11 @@ function DayLabel({ column, isToday }) {
       aria-selected={isToday}
       style={[styles.day, { left, width }]}
     >
-      <AppText variant="footnote" color="textSecondary" allowFontScaling={false} style={styles.weekday}>
+      <AppText variant="footnote" color="textSecondary" maxFontScale={1} style={styles.weekday}>
         {formatDate(date, 'weekdayShort')}
       </AppText>
       <View style={[styles.circle, { backgroundColor: isToday ? colors.text : colors.surface }]}>
-        <AppText
-          variant="secondaryStrong"
-          color={isToday ? 'surface' : 'text'}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
-        >
+        <AppText variant="secondaryStrong" color={isToday ? 'surface' : 'text'} maxFontScale={MAX_FONT_SCALES.display}>
           {getDayOfMonth(date)}
         </AppText>
       </View>

@@ -9,10 +9,10 @@ export function PeriodRow({ row }) {
   return (
     <View aria-hidden style={[styles.row, { top: row.top, borderColor: colors.border }]}>
       <View style={styles.label}>
-        <AppText variant="captionStrong" allowFontScaling={false}>
+        <AppText variant="captionStrong" maxFontScale={1}>
           {row.period}
         </AppText>
-        <AppText variant="footnote" color="textSecondary" allowFontScaling={false} style={styles.time}>
+        <AppText variant="footnote" color="textSecondary" maxFontScale={1} style={styles.time}>
           {row.startTime}
         </AppText>
       </View>

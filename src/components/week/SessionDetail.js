@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useData } from '../../context/DataContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { formatPeriods, formatProfessor, formatTimeRange } from '../../i18n/formatters';
+import { formatPeriods, formatProfessor, formatSessionTimes } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getSessionStyle } from '../../theme/sessionStyle';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { findProfessorColor } from '../../timetable/professors';
+import { isExam } from '../../timetable/sessions';
 import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -69,7 +70,7 @@ export function SessionDetail({ session, onColorPress }) {
       </View>
       <View style={styles.rows}>
         <DetailRow icon="calendar" title={getText('session.date')} value={formatDate(session.date, 'long')} />
-        <DetailRow icon="clock" title={formatPeriods(session, translator)} value={formatTimeRange(session)} />
+        <DetailRow icon="clock" title={formatPeriods(session, translator)} value={formatSessionTimes(session)} />
         {professor && (
           <DetailRow
             icon="user"
@@ -81,8 +82,8 @@ export function SessionDetail({ session, onColorPress }) {
         <SwitchRow
           icon="graduationCap"
           title={getText('session.examSwitch')}
-          isOn={session.kind === 'exam'}
-          onChange={(isExam) => saveExamOverride(session, isExam)}
+          isOn={isExam(session)}
+          onChange={(isOn) => saveExamOverride(session, isOn)}
         />
       </View>
       {hasFailed && <ErrorNotice message={getText('common.changeNotSaved')} />}

@@ -8,13 +8,14 @@ import { WeekHeader } from './WeekHeader';
 import { WeekPager } from './WeekPager';
 import { WeekStrip } from './WeekStrip';
 
-/** Opens on the week nearest to `initialDate`, or to today when it is absent. */
-export function WeekBrowser({ timetable, initialDate }) {
+/** Opens on the week nearest to `requestedDate`, or to today when that is absent or, as in a replayed link, past. */
+export function WeekBrowser({ timetable, requestedDate }) {
   const today = useToday();
   const sheet = useSheet();
   const weeks = useMemo(() => listWeeks(timetable), [timetable]);
   const currentIndex = weeks.findIndex((week) => isDateInWeek(week, today));
-  const [selectedIndex, setSelectedIndex] = useState(() => weeks.indexOf(findNearestWeek(weeks, initialDate ?? today)));
+  const initialDate = requestedDate && requestedDate > today ? requestedDate : today;
+  const [selectedIndex, setSelectedIndex] = useState(() => weeks.indexOf(findNearestWeek(weeks, initialDate)));
   const pagerRef = useRef(null);
   const previousCurrentIndexRef = useRef(currentIndex);
 

@@ -35,7 +35,7 @@ export function WeekHeader({ week, exams, today }) {
     <View style={styles.header}>
       <View accessible role="heading" aria-label={`${title} · ${dateRange}`} style={!isCompact && styles.inlineLabel}>
         <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
+        <AppText variant="caption" color="textSecondary" maxFontScale={MAX_FONT_SCALES.display}>
           {isCompact ? dateRange : `· ${dateRange}`}
         </AppText>
       </View>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { isExam } from '../../timetable/sessions';
 import { AppText } from '../common/AppText';
 import { CapsuleButton } from '../common/CapsuleButton';
 import { Touchable } from '../common/Touchable';
@@ -13,7 +14,7 @@ const WeekStripItem = memo(function WeekStripItem({ week, index, width, isSelect
   const { colors } = useTheme();
   const { getText } = useTranslator();
   const { weekNumber, sessions } = week;
-  const hasExam = sessions.some((session) => session.kind === 'exam');
+  const hasExam = sessions.some(isExam);
 
   return (
     <Touchable
@@ -26,7 +27,7 @@ const WeekStripItem = memo(function WeekStripItem({ week, index, width, isSelect
         <AppText
           variant={isPast && !isSelected ? 'caption' : 'captionStrong'}
           color={isPast && !isSelected ? 'textSecondary' : 'text'}
-          maxFontSizeMultiplier={MAX_ITEM_FONT_SCALE}
+          maxFontScale={MAX_ITEM_FONT_SCALE}
         >
           {getText('week.stripItem', { weekNumber })}
         </AppText>

@@ -22,6 +22,16 @@ test('follows a moved cell whose text is unique', () => {
   expect(listExamDatesAfterReimport(['2026-03-13'], ['2026-03-20'])).toEqual([]);
 });
 
+test('follows a text that fills several cells of one date', () => {
+  expect(listExamDatesAfterReimport(['2026-03-13', '2026-03-13'], ['2026-03-20', '2026-03-20'])).toEqual([]);
+});
+
+test('applies to a cell whose text changed only in white space', () => {
+  const override = { date: '2026-03-13', rawText: '형성 평가\n', kind: 'lecture', isTextUnique: false };
+
+  expect(applyExamOverrides(createExamTimetable(['2026-03-13']), [override]).exams).toEqual([]);
+});
+
 test('does not move to the other exam with the same text when its own cell is removed', () => {
   expect(listExamDatesAfterReimport(['2026-03-13', '2026-03-20'], ['2026-03-20'])).toEqual(['2026-03-20']);
 });

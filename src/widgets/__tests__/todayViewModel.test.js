@@ -98,3 +98,9 @@ test('the accessibility label reads the day, the rows and the next exam', () => 
     'Monday, 1 class, 09:00 Period 1 Kim, Midterm, in 4 days',
   );
 });
+
+test.each(['09:30', '23:00'])('at %s lists an exam with default times, with no time and no "Now" mark', (time) => {
+  const { rows } = buildViewModel([{ date: MONDAY, kind: 'exam', title: 'Renal exam', hasDefaultTimes: true }], time);
+
+  expect(rows).toEqual([{ time: '--:--', title: 'Renal exam', style: expect.any(Object) }]);
+});

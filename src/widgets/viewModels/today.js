@@ -1,12 +1,19 @@
 import { joinParts } from '../../i18n/formatters';
 import { createWeekUrl } from '../../navigation/links';
 import { addDays, getDayOfMonth, getLocalDate, getLocalTime } from '../../timetable/dates';
-import { countClasses } from '../../timetable/sessions';
+import { countClasses, isExam } from '../../timetable/sessions';
 import { sliceSessions } from '../snapshot';
 import { buildMessageViewModel } from './message';
 import { buildExamSummary, describeNextExam } from './nextExam';
-import { isExam, partitionSessions } from './todayList';
+import { partitionSessions } from './todayList';
 import { truncateText } from './truncateText';
+
+const UNKNOWN_TIME = '--:--';
+
+/** An exam whose time the file does not state is listed all day. */
+function isAllDayExam(session) {
+  return isExam(session) && session.hasDefaultTimes;
+}
 
 function isClassOrExam(session) {
   return session.kind !== 'other';
@@ -43,7 +50,8 @@ function formatFooter({ getText }, listedSessions, hiddenSessions) {
 }
 
 function buildRow({ settings, getText, getStyle }, session, isRunning) {
-  const row = { time: session.startTime, title: truncateText(session.title), style: getStyle(session) };
+  const time = isAllDayExam(session) ? UNKNOWN_TIME : session.startTime;
+  const row = { time, title: truncateText(session.title), style: getStyle(session) };
   if (isRunning) {
     return { ...row, note: getText(isExam(session) ? 'widgets.today.examNow' : 'widgets.today.now'), isRunning };
   }
@@ -60,7 +68,7 @@ export function buildTodayViewModel(context, instant, { listHeight, marksRunning
   const time = getLocalTime(instant);
   const { today: todaySessions, nextExam } = getSnapshot(today);
 
-  const unfinishedSessions = todaySessions.filter((session) => time < session.endTime);
+  const unfinishedSessions = todaySessions.filter((session) => time < session.endTime || isAllDayExam(session));
   const isFinished = unfinishedSessions.length === 0;
   const listedDay = isFinished ? findNextClassDay(context, today) : { sessions: unfinishedSessions };
   if (!listedDay) return buildMessageViewModel(context, 'termOver');
@@ -72,7 +80,8 @@ export function buildTodayViewModel(context, instant, { listHeight, marksRunning
     textSize,
     hasHeading: isFinished,
   });
-  const isRunning = (session) => marksRunning && session.date === today && session.startTime <= time;
+  const isRunning = (session) =>
+    marksRunning && session.date === today && session.startTime <= time && !isAllDayExam(session);
   const rows = visibleSessions.map((session) => buildRow(context, session, isRunning(session)));
   const footer = hiddenSessions.length > 0 ? formatFooter(context, sessions, hiddenSessions) : undefined;
   const weekday = formatDate(today, 'weekday');

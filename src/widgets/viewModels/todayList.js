@@ -1,11 +1,8 @@
+import { isExam } from '../../timetable/sessions';
 import { FONT_SIZES, TODAY_LIST } from '../theme';
 
 const MIN_ROW_PADDING = 10;
 const CAPTION_LEADING = 3;
-
-export function isExam(session) {
-  return session.kind === 'exam';
-}
 
 /** Returns the part of `listHeight` that `captionCount` headings and footers leave for rows, each with its gap. */
 export function getRowAreaHeight(listHeight, textSize, captionCount) {
