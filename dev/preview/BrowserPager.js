@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 const MIN_DRAG_DISTANCE = 10;
 const MIN_SWIPE_DISTANCE = 50;
+const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
 /** Stands in for react-native-pager-view, which has no web implementation. Swipes with a mouse or a finger. */
 export function BrowserPager({ ref, initialPage, style, onLayout, onPageSelected, children }) {
@@ -37,15 +38,22 @@ export function BrowserPager({ ref, initialPage, style, onLayout, onPageSelected
     setDragDistance(distance);
   }
 
-  function endDrag() {
-    const targetPosition = position - Math.sign(dragDistance);
-    if (Math.abs(dragDistance) >= MIN_SWIPE_DISTANCE && children[targetPosition]) selectPage(targetPosition);
+  function resetDrag() {
     dragStartRef.current = null;
     setIsAnimated(true);
     setDragDistance(0);
   }
 
+  function endDrag(event) {
+    const distance = event.clientX - (dragStartRef.current ?? event.clientX);
+    const targetPosition = position - Math.sign(distance);
+    if (Math.abs(distance) >= MIN_SWIPE_DISTANCE && children[targetPosition]) selectPage(targetPosition);
+    resetDrag();
+  }
+
   const trackStyle = {
+    ...FILL_STYLE,
+    userSelect: 'none',
     transform: `translateX(calc(${-position * 100}% + ${dragDistance}px))`,
     transition: isAnimated ? 'transform 200ms ease-out' : 'none',
   };
@@ -58,10 +66,10 @@ export function BrowserPager({ ref, initialPage, style, onLayout, onPageSelected
         onPointerDown={startDrag}
         onPointerMove={continueDrag}
         onPointerUp={endDrag}
-        onPointerCancel={endDrag}
+        onPointerCancel={resetDrag}
       >
         {children.map((page, index) => (
-          <div key={page.key} className="pager-page" style={{ left: `${index * 100}%` }} inert={index !== position}>
+          <div key={page.key} style={{ ...FILL_STYLE, left: `${index * 100}%` }} inert={index !== position}>
             {cloneElement(page, { style: StyleSheet.absoluteFill })}
           </div>
         ))}

@@ -8,13 +8,6 @@ div:not(.workbench) {
   scrollbar-width: none;
 }
 
-.pager-track,
-.pager-page {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  user-select: none;
-}
 .pager-track * {
   touch-action: pan-y;
 }

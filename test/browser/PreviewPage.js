@@ -51,6 +51,17 @@ export class PreviewPage {
     await this.page.getByRole('heading', { name: this.getText('review.title') }).waitFor({ state: 'detached' });
   }
 
+  async dragPointer(start, end) {
+    await this.page.mouse.move(start.x, start.y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(end.x, end.y, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
+  async swipeToNextWeek() {
+    await this.dragPointer({ x: 300, y: 400 }, { x: 80, y: 400 });
+  }
+
   /** Presses the first cell of the displayed week whose label contains `text`. */
   async openSession(text) {
     await this.page.getByTestId('week-grid').getByRole('button', { name: text }).first().click();

@@ -7,13 +7,6 @@ function importTerm(app) {
   return app.importFile('term.xlsx', createTermBytes('en', TODAY));
 }
 
-async function dragPointer(page, start, end) {
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(end.x, end.y, { steps: 10 });
-  await page.mouse.up();
-}
-
 test('imports a sample in three taps', async ({ app, page }) => {
   await app.pressButton('welcome.chooseFile');
   await page.getByRole('button', { name: '18 weeks in English' }).click();
@@ -25,7 +18,7 @@ test('imports a sample in three taps', async ({ app, page }) => {
 test('imports an .xlsx file, swipes to the next week and opens a class', async ({ app, page }) => {
   await importTerm(app);
 
-  await dragPointer(page, { x: 300, y: 400 }, { x: 80, y: 400 });
+  await app.swipeToNextWeek();
   await expect(page.getByRole('heading', { name: 'Week 8 · 3/16–3/22' })).toBeVisible();
   await app.openSession('Monday, March 16, Periods 1–2');
 
@@ -39,7 +32,7 @@ test('closes Session Detail on a downward drag', async ({ app, page }) => {
   await title.hover();
   const { y } = await title.boundingBox();
 
-  await dragPointer(page, { x: 300, y }, { x: 300, y: y + 200 });
+  await app.dragPointer({ x: 300, y }, { x: 300, y: y + 200 });
 
   await expect(title).toBeHidden();
 });

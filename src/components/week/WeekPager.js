@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useData } from '../../context/DataContext';
 import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../theme/ThemeContext';
 import { CELL_FONT_SIZES } from '../../theme/tokens';
 import { MAX_FONT_SCALES } from '../../theme/typography';
 import { WeekGrid } from './WeekGrid';
@@ -10,10 +11,17 @@ import { WeekGrid } from './WeekGrid';
 export function WeekPager({ pagerRef, weeks, selectedIndex, onIndexChange, onSessionPress }) {
   const { Pager } = useServices();
   const { professorColors, settings } = useData();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useTheme();
   const [initialIndex] = useState(selectedIndex);
   const [pageSize, setPageSize] = useState(null);
   const fontSize = CELL_FONT_SIZES[settings.textSize] * Math.min(fontScale, MAX_FONT_SCALES.display);
+  // Lags behind selectedIndex, so that the selected week is painted before a new neighbor is rendered.
+  const deferredIndex = useDeferredValue(pageSize ? selectedIndex : null);
+
+  function shouldMountGrid(index) {
+    const isNeighbor = (otherIndex) => otherIndex !== null && Math.abs(index - otherIndex) <= 1;
+    return index === selectedIndex || (isNeighbor(selectedIndex) && isNeighbor(deferredIndex));
+  }
 
   return (
     <Pager
@@ -25,7 +33,7 @@ export function WeekPager({ pagerRef, weeks, selectedIndex, onIndexChange, onSes
     >
       {weeks.map((week, index) => (
         <View key={week.startDate} collapsable={false} aria-hidden={index !== selectedIndex}>
-          {pageSize && Math.abs(index - selectedIndex) <= 1 && (
+          {pageSize && shouldMountGrid(index) && (
             <WeekGrid
               week={week}
               pageSize={pageSize}
