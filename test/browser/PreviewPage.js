@@ -48,7 +48,9 @@ export class PreviewPage {
   async importFile(name, bytes) {
     await this.reviewFile(name, bytes);
     await this.pressButton('review.confirm');
-    await this.page.getByRole('heading', { name: this.getText('review.title') }).waitFor({ state: 'detached' });
+    await this.page
+      .getByRole('heading', { name: this.getText('review.title'), includeHidden: true })
+      .waitFor({ state: 'detached' });
   }
 
   async dragPointer(start, end) {

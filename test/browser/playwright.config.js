@@ -17,6 +17,8 @@ module.exports = defineConfig({
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Seoul',
+    // On a busy machine, a sliding control can move between mousedown and mouseup.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
   },

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
@@ -39,7 +38,7 @@ export function Sheet({ sheet, title, message, children }) {
   const { colors, isMotionReduced } = useTheme();
   const { getText } = useTranslator();
   const { top } = useScreenInsets();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
 
   return (
     <Modal
