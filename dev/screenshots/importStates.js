@@ -52,6 +52,11 @@ export const IMPORT_STATES = {
     const cells = createTermCells({ language: app.language, firstMonday: TODAY, exams: [] });
     return app.reviewFile(FILE_NAMES[app.language], writeWorkbook([createGridSheet(cells)]));
   },
+  'review-exam-note': (app) => {
+    const sheet = createGridSheet(createTermCells({ language: app.language, firstMonday: TODAY }));
+    const note = { en: '※ Anatomy makeup exam: 7/18 10:00', ko: '※ 해부학 재시험: 7월 18일(토) 10:00' }[app.language];
+    return app.reviewFile(FILE_NAMES[app.language], writeWorkbook([{ ...sheet, rows: [...sheet.rows, [note]] }]));
+  },
   'review-revision': createRevisionState(createRevisionBytes),
   'review-no-changes': createRevisionState(createTermBytes),
   'review-switched-off-exam': async (app) => {

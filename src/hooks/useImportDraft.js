@@ -13,7 +13,8 @@ function buildDraft(sheets, sheetName, importOptions) {
     const parsedTerm = parseSheets(sheets, { today: getLocalDate(importOptions.now), sheetName });
     const preparedImport = prepareImport(parsedTerm, importOptions);
     if (!isWithinSizeLimit(preparedImport.timetable)) return { refusalCode: 'timetableTooLarge' };
-    return { ...preparedImport, warnings: parsedTerm.warnings, sheetOptions: parsedTerm.sheetOptions };
+    const { warnings, examNotes, sheetOptions } = parsedTerm;
+    return { ...preparedImport, warnings, examNotes, sheetOptions };
   } catch (error) {
     if (error instanceof ImportError) return { refusalCode: error.code };
     throw error;
@@ -22,7 +23,7 @@ function buildDraft(sheets, sheetName, importOptions) {
 
 /**
  * Reads `file` without changing stored data. `draft` is null while reading, then
- * `{ timetable, examChanges, switchedOffExams, warnings, sheetOptions }` or `{ refusalCode }`.
+ * `{ timetable, examChanges, switchedOffExams, warnings, examNotes, sheetOptions }` or `{ refusalCode }`.
  */
 export function useImportDraft(file, fileName, importId) {
   const { clock } = useServices();

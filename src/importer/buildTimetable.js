@@ -2,6 +2,7 @@ import { isUpcoming } from '../timetable/countdown';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../timetable/dates';
 import { joinConsecutiveExams } from '../timetable/joinConsecutiveExams';
 import { memoize } from '../timetable/memoize';
+import { isExam } from '../timetable/sessions';
 import { MAX_WEEK_COUNT } from './limits';
 import { formatTimeRange } from './times';
 
@@ -55,7 +56,7 @@ export function buildTimetable(grids, sessions, today) {
   const indexedSessions = sessions.map((session) => ({ ...session, weekIndex: getWeekIndex(session.date) }));
   const fileSessions = joinConsecutiveExams(indexedSessions.sort(compareSessions), filePeriods);
   const droppedExams = fileSessions.filter(
-    (session) => session.kind === 'exam' && !isKept(session) && isUpcoming(session, today),
+    (session) => isExam(session) && !isKept(session) && isUpcoming(session, today),
   );
   const timetable = {
     termStart: listWeekDates(firstWeekIndex)[0],

@@ -4,6 +4,7 @@ import { resolveDates } from './dates/resolveDates';
 import { extractSessions } from './extractSessions';
 import { findGrids } from './grids/findGrids';
 import { ImportError } from './ImportError';
+import { listExamNotes } from './listExamNotes';
 import { listWarnings } from './listWarnings';
 import { resolvePeriods } from './resolvePeriods';
 
@@ -13,7 +14,7 @@ function assertHasSessions(sessions, grids) {
 
 /**
  * Converts the result of `readWorkbook` to
- * `{ sheetOptions, sheetName, termStart, termEnd, firstWeekIndex, weekCount, warnings, periods, sessions }`,
+ * `{ sheetOptions, sheetName, termStart, termEnd, firstWeekIndex, weekCount, warnings, examNotes, periods, sessions }`,
  * or throws an ImportError. `sheetName` selects one of `sheetOptions`; any other value selects the first.
  */
 export function parseSheets(sheets, { today, sheetName }) {
@@ -31,11 +32,13 @@ export function parseSheets(sheets, { today, sheetName }) {
   const term = buildTimetable(grids, sessions, today);
   assertHasSessions(term.timetable.sessions, grids);
 
+  const termSheets = [...choice.sheets, ...skippedSheets];
+  const examNotes = [...new Set(termSheets.flatMap(listExamNotes))];
   const warnings = listWarnings({
     grids,
     term,
-    cellsWithoutDate: [...choice.sheets, ...skippedSheets].flatMap((sheet) => sheet.cellsWithoutDate),
+    cellsWithoutDate: termSheets.flatMap((sheet) => sheet.cellsWithoutDate),
     cellsWithoutPeriod: choice.sheets.flatMap((sheet) => sheet.cellsWithoutPeriod).concat(cellsWithoutPeriod),
   });
-  return { sheetOptions: choice.sheetOptions, sheetName: choice.sheetName, warnings, ...term.timetable };
+  return { sheetOptions: choice.sheetOptions, sheetName: choice.sheetName, warnings, examNotes, ...term.timetable };
 }

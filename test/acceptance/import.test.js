@@ -102,6 +102,14 @@ describe('Import Review', () => {
     expect(screen.getByText('and 1 more')).toBeOnTheScreen();
   });
 
+  test('quotes an exam that only a footnote mentions', async () => {
+    const sheet = createGridSheet([ANATOMY]);
+
+    await reviewSheets(await launchApp(), [{ ...sheet, rows: [...sheet.rows, ['※ Makeup exam on 3/21']] }]);
+
+    expect(screen.getByText(/^※ Makeup exam on 3\/21 These get no countdown/)).toBeOnTheScreen();
+  });
+
   test('warns about a term that has ended', async () => {
     await reviewCells(await launchApp(), [{ date: '2025-03-10', text: 'Anatomy' }]);
 

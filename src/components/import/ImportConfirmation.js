@@ -13,7 +13,7 @@ import { ExamChangeList } from './ExamChangeList';
 import { FoundExamList } from './FoundExamList';
 import { ImportSummaryCard } from './ImportSummaryCard';
 import { SheetChoice } from './SheetChoice';
-import { SwitchedOffExamsNotice } from './SwitchedOffExamsNotice';
+import { UnlistedExamNotices } from './UnlistedExamNotices';
 import { WarningList } from './WarningList';
 
 export function ImportConfirmation({ draft, onSheetSelect, onCancel }) {
@@ -22,7 +22,7 @@ export function ImportConfirmation({ draft, onSheetSelect, onCancel }) {
   const { saveTimetable } = useData();
   const { requestPermission } = useReminderStatus();
   const today = useToday();
-  const { timetable, examChanges, switchedOffExams, sheetOptions } = draft;
+  const { timetable, examChanges, switchedOffExams, examNotes, sheetOptions } = draft;
   const { termEnd, revision, sheetName } = timetable.importRecord;
   const warnings = termEnd < today ? [{ code: 'termOver' }, ...draft.warnings] : draft.warnings;
   const removedCount = (examChanges ?? []).filter((change) => change.type === 'removed').length;
@@ -40,7 +40,7 @@ export function ImportConfirmation({ draft, onSheetSelect, onCancel }) {
         {sheetOptions.length > 0 && (
           <SheetChoice sheetOptions={sheetOptions} selectedSheetName={sheetName} onSelect={onSheetSelect} />
         )}
-        {switchedOffExams.length > 0 && <SwitchedOffExamsNotice sessions={switchedOffExams} />}
+        <UnlistedExamNotices switchedOffExams={switchedOffExams} examNotes={examNotes} />
         {examChanges && <ExamChangeList changes={examChanges} />}
         <WarningList warnings={warnings} />
         <FoundExamList exams={timetable.exams} />
