@@ -13,7 +13,7 @@ export function ImportReviewScreen({ navigation, route }) {
 
   // On a first import, the Tabs route exists only after the saved timetable has rendered.
   useEffect(() => {
-    if (isSaved) navigation.reset({ routes: [{ name: 'Tabs' }] });
+    if (isSaved) navigation.popTo('Tabs', { screen: 'Week' });
   }, [isSaved, navigation]);
 
   return (
