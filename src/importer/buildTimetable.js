@@ -1,7 +1,7 @@
 import { isUpcoming } from '../timetable/countdown';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../timetable/dates';
 import { joinConsecutiveExams } from '../timetable/joinConsecutiveExams';
-import { memoize } from '../timetable/memoize';
+import { memoizeByKey } from '../timetable/memoizeByKey';
 import { isExam } from '../timetable/sessions';
 import { MAX_WEEK_COUNT } from './limits';
 import { formatTimeRange } from './times';
@@ -41,7 +41,7 @@ function chooseWeeks(fileWeekCount, currentWeekIndex) {
 export function buildTimetable(grids, sessions, today) {
   const dates = grids.flatMap((grid) => grid.days.map((day) => day.date)).sort();
   const firstMonday = getWeekStart(dates[0]);
-  const getWeekIndex = memoize((date) => Math.floor(countDaysBetween(firstMonday, date) / DAYS_PER_WEEK));
+  const getWeekIndex = memoizeByKey((date) => Math.floor(countDaysBetween(firstMonday, date) / DAYS_PER_WEEK));
   const fileWeekCount = getWeekIndex(dates.at(-1)) + 1;
   const { weekCount, firstWeekIndex, lastWeekIndex } = chooseWeeks(fileWeekCount, getWeekIndex(today));
   const isKept = ({ weekIndex }) => firstWeekIndex <= weekIndex && weekIndex <= lastWeekIndex;

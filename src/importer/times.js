@@ -1,6 +1,6 @@
 // In the importer a time of day is a number of minutes since midnight, until `formatTimeRange` converts it.
 import { createTime } from '../timetable/dates';
-import { memoize } from '../timetable/memoize';
+import { memoizeByKey } from '../timetable/memoizeByKey';
 
 export const MINUTES_PER_HOUR = 60;
 export const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
@@ -37,7 +37,7 @@ export function findEndTime(start, times) {
   return afternoonDuration > 0 && afternoonDuration <= MAX_DURATION_MINUTES ? end + HALF_DAY_MINUTES : null;
 }
 
-const formatMinutes = memoize((minutes) =>
+const formatMinutes = memoizeByKey((minutes) =>
   createTime(Math.floor(minutes / MINUTES_PER_HOUR), minutes % MINUTES_PER_HOUR),
 );
 

@@ -76,7 +76,7 @@ function createView(node, environment) {
  * replaces the container background and draws everything else in white, keeping the alpha channel.
  */
 export function renderIosTree(tree, size, { isTinted }) {
-  const content = alignResults([createView(tree, { containerSize: size, isTinted }).layout(size)], size).paint();
+  const content = alignResults([createView(tree, { containerSize: size, isTinted }).layout(size)], size).paintView();
   if (isTinted) content.style.filter = 'brightness(0) invert(1)';
   const background = isTinted ? TINTED_BACKGROUND : 'none';
   return createBox(size, { background, overflow: 'hidden', borderRadius: `${WIDGET_RADIUS}px` }, [content]);

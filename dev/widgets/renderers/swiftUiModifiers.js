@@ -56,7 +56,7 @@ function layoutPadding(layout, modifier, proposal) {
     height: subtractInset(proposal.height, top + bottom),
   });
   const size = { width: content.width + leading + trailing, height: content.height + top + bottom };
-  return { ...size, paint: () => createBox(size, {}, [moveBox(content.paint(), leading, top)]) };
+  return { ...size, paintView: () => createBox(size, {}, [moveBox(content.paintView(), leading, top)]) };
 }
 
 function layoutFixedSize(layout, { horizontal, vertical }, proposal) {
@@ -68,7 +68,7 @@ function layoutFixedSize(layout, { horizontal, vertical }, proposal) {
 }
 
 function wrapResult(result, style) {
-  return { ...result, paint: () => createBox(result, style, [result.paint()]) };
+  return { ...result, paintView: () => createBox(result, style, [result.paintView()]) };
 }
 
 function getBorderRadius({ shape, cornerRadius }) {
@@ -84,7 +84,7 @@ function layoutStrokeBorder(layout, modifier, proposal) {
     ? { border: `${lineWidth}px dashed ${color}` }
     : { boxShadow: `inset 0 0 0 ${lineWidth}px ${color}` };
   const paintStroke = () => createBox(result, { ...stroke, borderRadius: getBorderRadius(modifier) });
-  return { ...result, paint: () => createBox(result, {}, [result.paint(), paintStroke()]) };
+  return { ...result, paintView: () => createBox(result, {}, [result.paintView(), paintStroke()]) };
 }
 
 /** Each function takes `(layout, modifier, proposal, environment)`, where `layout` belongs to the modified view. */

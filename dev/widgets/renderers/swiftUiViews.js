@@ -1,5 +1,5 @@
 // Follows SwiftUI's layout protocol. A `view` is `{ priority, layout }`, where `layout(proposal)` returns a `result`
-// as `{ width, height, paint }`. A proposed length of null asks for the ideal length.
+// as `{ width, height, paintView }`. A proposed length of null asks for the ideal length.
 import { FONTS } from '../../../src/theme/tokens';
 import { createBox, moveBox } from './elements';
 import { layoutText, paintText } from './text';
@@ -21,8 +21,12 @@ function getAlignmentRatios(alignment = 'center') {
 export function alignResults(results, size, alignment) {
   const ratios = getAlignmentRatios(alignment);
   const paintChild = (result) =>
-    moveBox(result.paint(), (size.width - result.width) * ratios.width, (size.height - result.height) * ratios.height);
-  return { ...size, paint: () => createBox(size, {}, results.map(paintChild)) };
+    moveBox(
+      result.paintView(),
+      (size.width - result.width) * ratios.width,
+      (size.height - result.height) * ratios.height,
+    );
+  return { ...size, paintView: () => createBox(size, {}, results.map(paintChild)) };
 }
 
 /**
@@ -57,9 +61,9 @@ export function layoutTextView(text, environment, proposal) {
     scale = Math.max(minScale, scale - SCALE_STEP);
     textLayout = layoutAtScale(scale);
   }
-  const paint = () =>
+  const paintView = () =>
     paintText(textLayout, { color: foreground.color, alignment: textAlignment === 'center' ? 0.5 : 0 });
-  return { width: textLayout.width, height: textLayout.height, paint };
+  return { width: textLayout.width, height: textLayout.height, paintView };
 }
 
 function convertShapeStyle({ type, color, colors, startPoint, endPoint }, size) {
@@ -73,7 +77,7 @@ export function layoutShape(radii, environment, proposal) {
   const borderRadius = radii.map((radius = 0) => `${radius}px`).join(' ');
   return {
     ...size,
-    paint: () => createBox(size, { borderRadius, background: convertShapeStyle(environment.foreground, size) }),
+    paintView: () => createBox(size, { borderRadius, background: convertShapeStyle(environment.foreground, size) }),
   };
 }
 
@@ -130,20 +134,20 @@ export function layoutStack(views, { spacing, alignment }, axis, proposal) {
     [crossAxis]: getMaxLength(results, crossAxis),
   };
 
-  function paint() {
+  function paintView() {
     let offset = 0;
     const elements = results.map((result) => {
       const crossOffset = (size[crossAxis] - result[crossAxis]) * getAlignmentRatios(alignment)[crossAxis];
       const position = { [axis]: offset, [crossAxis]: crossOffset };
       offset += result[axis] + spacing;
-      return moveBox(result.paint(), position.width, position.height);
+      return moveBox(result.paintView(), position.width, position.height);
     });
     return createBox(size, {}, elements);
   }
-  return { ...size, paint };
+  return { ...size, paintView };
 }
 
 export function layoutSpacer({ minLength }, axis, proposal) {
   const size = { width: 0, height: 0, [axis]: Math.max(minLength, proposal[axis] ?? 0) };
-  return { ...size, paint: () => createBox(size) };
+  return { ...size, paintView: () => createBox(size) };
 }

@@ -1,4 +1,4 @@
-import { memoize } from '../../timetable/memoize';
+import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { classifySession } from './classifySession';
 import { parseLaterLine, splitCellText } from './splitCellText';
 
@@ -7,8 +7,8 @@ import { parseLaterLine, splitCellText } from './splitCellText';
  * Cells and their lines repeat throughout a term, so the function parses each distinct one once.
  */
 export function createCellTextParser() {
-  const parseLine = memoize(parseLaterLine);
-  return memoize((text) => {
+  const parseLine = memoizeByKey(parseLaterLine);
+  return memoizeByKey((text) => {
     const parts = splitCellText(text, parseLine);
     const { title, professor, leadingTimes } = parts;
     return { title, professor, kind: classifySession(parts), leadingTimes };

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../timetable/dates';
 import { groupItems } from '../../timetable/groupItems';
-import { memoize } from '../../timetable/memoize';
+import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { findMaximum } from '../findMaximum';
 import {
   findNearestYear,
@@ -81,7 +81,7 @@ function estimateFromFullDate(runs, fullDate) {
  * one title, or when it starts in January or February.
  */
 function estimateFromTitles(runs, sheets) {
-  const getTitleYear = memoize(findTitleYear);
+  const getTitleYear = memoizeByKey(findTitleYear);
   const titledSheet = sheets.find(getTitleYear);
   if (!titledSheet) return null;
 

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '../../timetable/dates';
-import { memoize } from '../../timetable/memoize';
+import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { findMaximum } from '../findMaximum';
 import { findDateCorrection } from './findDateCorrection';
 import { countDaysForward } from './monthDays';
@@ -50,7 +50,7 @@ function listEntries(grid, getFileScore) {
  */
 export function listDateRuns(sheets) {
   const grids = sheets.flatMap((sheet) => sheet.grids);
-  const getFileScore = memoize((order) => grids.reduce((sum, grid) => sum + countConsecutiveDays(grid, order), 0));
+  const getFileScore = memoizeByKey((order) => grids.reduce((sum, grid) => sum + countConsecutiveDays(grid, order), 0));
   const runs = [];
   let previous = null;
   for (const sheet of sheets) {

@@ -1,5 +1,5 @@
 import { groupItems } from '../../timetable/groupItems';
-import { memoize } from '../../timetable/memoize';
+import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { normalizeText } from '../text';
 import { parseDateText } from './parseDateText';
 import { parsePeriodLabel } from './parsePeriodLabel';
@@ -23,7 +23,7 @@ function analyzeText(rawText) {
  */
 export function listCells(sheet) {
   const mergesByRow = groupItems(sheet.merges, (merge) => merge.top);
-  const getAnalysis = memoize(analyzeText);
+  const getAnalysis = memoizeByKey(analyzeText);
   const cells = [];
   for (const { row, column, text: rawText } of sheet.cells) {
     const analysis = getAnalysis(rawText);

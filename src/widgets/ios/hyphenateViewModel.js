@@ -1,5 +1,5 @@
 import { hyphenateText } from '../../i18n/hyphenateText';
-import { memoize } from '../../timetable/memoize';
+import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { FONT_SIZES, GRID_UNITS } from '../theme';
 
 const MIN_GRID_WIDTH = 266;
@@ -10,7 +10,7 @@ const LATIN_WORD_PATTERN = /[A-Za-z]{4,}/g;
 const SHORT_FIRST_SYLLABLE_PATTERN = /^(\w{1,2})\u00AD(?=\w+\u00AD)/;
 
 /** Omits an early soft hyphen, because SwiftUI uses any that fits, even when the word would fit on the next line. */
-const hyphenateWord = memoize((word) => hyphenateText(word, 1).replace(SHORT_FIRST_SYLLABLE_PATTERN, '$1'));
+const hyphenateWord = memoizeByKey((word) => hyphenateText(word, 1).replace(SHORT_FIRST_SYLLABLE_PATTERN, '$1'));
 
 function hyphenateTitle(title, width, fontSize) {
   const lettersPerLine = width / (fontSize * AVERAGE_LETTER_EMS);

@@ -1,7 +1,7 @@
 import { createTranslator } from '../../i18n/createTranslator';
 import { getSessionStyle } from '../../theme/sessionStyle';
 import { createLocalInstant } from '../../timetable/dates';
-import { memoize } from '../../timetable/memoize';
+import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { findProfessorColor } from '../../timetable/professors';
 import { listWeeks } from '../../timetable/weeks';
 import { buildWidgetSnapshot } from '../snapshot';
@@ -24,9 +24,9 @@ function buildStyle(kind, professorColor) {
 /** Returns the input of the view model functions. Its caches are shared by all entries of the iOS timelines. */
 export function createWidgetContext({ timetable, professorColors, settings, language }) {
   const { getText, formatDate } = createTranslator(language);
-  const getDateFormatter = memoize((formatName) => memoize((date) => formatDate(date, formatName)));
-  const getProfessorColor = memoize((professor) => findProfessorColor(professorColors, professor));
-  const getStyleBuilder = memoize((kind) => memoize((professorColor) => buildStyle(kind, professorColor)));
+  const getDateFormatter = memoizeByKey((formatName) => memoizeByKey((date) => formatDate(date, formatName)));
+  const getProfessorColor = memoizeByKey((professor) => findProfessorColor(professorColors, professor));
+  const getStyleBuilder = memoizeByKey((kind) => memoizeByKey((professorColor) => buildStyle(kind, professorColor)));
   const getStyle = (session) => getStyleBuilder(session.kind)(getProfessorColor(session.professor));
   return {
     timetable,
@@ -35,7 +35,7 @@ export function createWidgetContext({ timetable, professorColors, settings, lang
     getText,
     formatDate: (date, formatName) => getDateFormatter(formatName)(date),
     getStyle,
-    getSnapshot: memoize((date) => buildWidgetSnapshot(timetable, createLocalInstant(date))),
-    getWeekGrid: memoize((week) => buildWeekGrid(week, getStyle)),
+    getSnapshot: memoizeByKey((date) => buildWidgetSnapshot(timetable, createLocalInstant(date))),
+    getWeekGrid: memoizeByKey((week) => buildWeekGrid(week, getStyle)),
   };
 }

@@ -1,5 +1,5 @@
 /** Returns a version of `computeValue` that runs once for each distinct key. It must not return undefined. */
-export function memoize(computeValue) {
+export function memoizeByKey(computeValue) {
   const valuesByKey = new Map();
   return (key) => {
     let value = valuesByKey.get(key);
