@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SessionCell } from '../../src/components/week/SessionCell';
 import { addDays } from '../../src/timetable/dates';
 import { advanceClock, launchWithCells, pressButton, setClock, swipeWeeks } from './appDriver';
@@ -60,6 +60,15 @@ test('opening Session Detail renders no cell', async () => {
   await launchAndResetRenderCount();
 
   await pressButton(/Anatomy/);
+
+  expect(listRenderedDates()).toEqual([]);
+});
+
+test('covering and uncovering the screen renders no cell', async () => {
+  await launchAndResetRenderCount();
+
+  fireEvent(screen.getByTestId('pager'), 'layout', { nativeEvent: { layout: { width: 0, height: 0 } } });
+  fireEvent(screen.getByTestId('pager'), 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
 
   expect(listRenderedDates()).toEqual([]);
 });

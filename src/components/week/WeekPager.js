@@ -18,6 +18,12 @@ export function WeekPager({ pagerRef, weeks, selectedIndex, onIndexChange, onSes
   // Lags behind selectedIndex, so that the selected week is painted before a new neighbor is rendered.
   const deferredIndex = useDeferredValue(pageSize ? selectedIndex : null);
 
+  /** Ignores the empty layout of a covered screen, and a layout that repeats the current size. */
+  function updatePageSize(event) {
+    const { width, height } = event.nativeEvent.layout;
+    if (width > 0 && (width !== pageSize?.width || height !== pageSize?.height)) setPageSize({ width, height });
+  }
+
   function shouldMountGrid(index) {
     const isNeighbor = (otherIndex) => otherIndex !== null && Math.abs(index - otherIndex) <= 1;
     return index === selectedIndex || (isNeighbor(selectedIndex) && isNeighbor(deferredIndex));
@@ -28,7 +34,7 @@ export function WeekPager({ pagerRef, weeks, selectedIndex, onIndexChange, onSes
       ref={pagerRef}
       initialPage={initialIndex}
       style={styles.pager}
-      onLayout={(event) => setPageSize(event.nativeEvent.layout)}
+      onLayout={updatePageSize}
       onPageSelected={(event) => onIndexChange(event.nativeEvent.position)}
     >
       {weeks.map((week, index) => (
