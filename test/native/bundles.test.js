@@ -25,7 +25,11 @@ describe('modules', () => {
   let bundlePaths;
 
   beforeAll(async () => {
-    bundlePaths = await exportBundles('javascript', ['--no-bytecode', '--source-maps']);
+    // With bytecode, this export shares Metro's transform cache with the one below.
+    bundlePaths = await exportBundles(
+      'source-maps',
+      HAS_HERMES_COMPILER ? ['--source-maps'] : ['--no-bytecode', '--source-maps'],
+    );
   });
 
   function listModules(platform, pathPattern) {
