@@ -27,6 +27,7 @@ test('wrapText changes only white space and hyphens, at any width', () => {
     fc.property(textArbitrary, fc.integer({ min: -5, max: 80 }), (text, width) => {
       expect(removeBreaks(wrapText(text, { fontSize: 10, width, maxLines: 5 }).join(''))).toBe(removeBreaks(text));
     }),
+    { seed: 20260309, numRuns: 500 },
   );
 });
 
