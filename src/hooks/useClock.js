@@ -1,8 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { getLocalDate, getLocalTime } from '../timetable/dates';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { getLocalDate, getLocalTime, MILLISECONDS_PER_MINUTE } from '../timetable/dates';
 
 /** Calls `listener` at the start of each minute, and returns a function that stops the timer. */
 function addMinuteListener(clock, listener) {

@@ -1,3 +1,5 @@
+import { getYear } from '../timetable/dates';
+
 // The Korean honorific is appended only to a bare Korean name: not to "김교수" or "Dr. Lee".
 const BARE_KOREAN_NAME_PATTERN = /^[가-힣]+(?<!교수|교수님)[A-Za-z]?$/;
 
@@ -23,7 +25,7 @@ export function formatSessionTimes({ startTime, endTime }) {
 }
 
 export function formatTermRange({ termStart, termEnd }, { formatDate }) {
-  const isSameYear = termStart.slice(0, 4) === termEnd.slice(0, 4);
+  const isSameYear = getYear(termStart) === getYear(termEnd);
   const startText = formatDate(termStart, isSameYear ? 'rangeStart' : 'monthDayYear');
   const endText = formatDate(termEnd, isSameYear ? 'rangeEnd' : 'monthDayYear');
   return `${startText} – ${endText}`;

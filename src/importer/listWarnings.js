@@ -1,5 +1,5 @@
+import { getYear } from '../timetable/dates';
 import { findDateConflicts } from './dates/findDateConflicts';
-import { getYear } from './dates/runYears';
 import { MAX_WARNING_ADDRESSES } from './limits';
 
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';

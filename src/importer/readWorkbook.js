@@ -1,4 +1,4 @@
-import { addDays, createDate, createTime } from '../timetable/dates';
+import { addDays, createDate, createTime, MILLISECONDS_PER_MINUTE } from '../timetable/dates';
 import { ImportError } from './ImportError';
 import { MAX_FILE_BYTES } from './limits';
 import { repackArchive } from './repackArchive';
@@ -10,7 +10,6 @@ const ENCRYPTION_MESSAGE = /password|encrypt/i;
 const LAST_EPOCH_YEAR = 1904;
 // A date cell that lost its format shows its serial number. These are the years 2020 to 2039.
 const DATE_SERIAL = /^(?:4[4-9]|50)\d{3}$/;
-const MILLISECONDS_PER_MINUTE = 60 * 1000;
 
 function hasSignature(bytes, signature) {
   return signature.every((byte, index) => bytes[index] === byte);

@@ -2,7 +2,9 @@
 // Date arithmetic runs in UTC, where every day has 24 hours.
 
 export const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+export const SATURDAY_INDEX = 5;
+export const MILLISECONDS_PER_MINUTE = 60 * 1000;
+const MILLISECONDS_PER_DAY = 24 * 60 * MILLISECONDS_PER_MINUTE;
 
 function padNumber(value) {
   return String(value).padStart(2, '0');
@@ -34,6 +36,10 @@ export function getWeekdayIndex(date) {
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date) {
   return addDays(date, -getWeekdayIndex(date));
+}
+
+export function getYear(date) {
+  return Number(date.slice(0, 4));
 }
 
 export function getDayOfMonth(date) {

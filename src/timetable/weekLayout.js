@@ -1,7 +1,6 @@
-import { addDays, DAYS_PER_WEEK, getMinutesOfDay } from './dates';
+import { addDays, DAYS_PER_WEEK, getMinutesOfDay, SATURDAY_INDEX } from './dates';
 import { groupItems } from './groupItems';
 
-const SATURDAY_INDEX = 5;
 const SUNDAY_INDEX = 6;
 const EMPTY_SATURDAY_WEIGHT = 0.5;
 const PARALLEL_DAY_WEIGHT = 1.5;

@@ -1,17 +1,6 @@
 import { countDaysLeft, findNextExam } from '../timetable/countdown';
 import { addDays, DAYS_PER_WEEK, getLocalDate, getWeekStart } from '../timetable/dates';
-
-/** Binary search: returns the number of leading `sessions` for which `predicate` is true. */
-function findPartitionIndex(sessions, predicate) {
-  let lowIndex = 0;
-  let highIndex = sessions.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (predicate(sessions[middleIndex])) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
-}
+import { findPartitionIndex } from '../timetable/findPartitionIndex';
 
 /** Returns the sessions from `startDate` to `endDate`, both inclusive. `sessions` is sorted by date. */
 export function sliceSessions(sessions, startDate, endDate) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { ROW_LAYOUT } from './RowGroup';
 
 /** A row's title with its value at the right. The value wraps below the title when both do not fit. */
 function RowContent({ title, titleVariant = 'body', titleColor = 'text', children }) {
@@ -53,15 +53,7 @@ export function PressableRow({ leading, title, titleVariant, titleColor, value, 
 
 const styles = StyleSheet.create({
   item: { paddingVertical: 0, paddingRight: 0 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    minHeight: 53,
-    marginVertical: 0,
-    paddingVertical: 9,
-    paddingHorizontal: SPACING.card,
-  },
+  row: { ...ROW_LAYOUT, minHeight: 53, marginVertical: 0, paddingVertical: 9 },
   content: { flex: 1, flexBasis: 0, paddingLeft: 0 },
   wrappingContent: {
     flexDirection: 'row',

@@ -3,11 +3,11 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatExamSchedule, joinParts } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
-import { SPACING } from '../../theme/tokens';
 import { MAX_FONT_SCALES } from '../../theme/typography';
 import { countDaysLeft, formatCountdown, isUpcoming } from '../../timetable/countdown';
 import { getDayOfMonth } from '../../timetable/dates';
 import { AppText } from '../common/AppText';
+import { ROW_LAYOUT } from '../common/RowGroup';
 import { Touchable } from '../common/Touchable';
 
 function DateTile({ date }) {
@@ -57,13 +57,7 @@ export function ExamRow({ exam, session, today, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    paddingVertical: 10,
-    paddingHorizontal: SPACING.card,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 10 },
   dateTile: { width: 45, height: 45, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
   month: { fontSize: 11, lineHeight: 13 },
   day: { fontSize: 17, lineHeight: 19 },

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Notice } from '../common/Notice';
-import { RowGroup } from '../common/RowGroup';
+import { ROW_LAYOUT, RowGroup } from '../common/RowGroup';
 import { Section } from '../common/Section';
 
 const TONE_BY_CHANGE_TYPE = { moved: 'warning', added: 'success', removed: 'exam' };
@@ -59,12 +58,6 @@ export function ExamChangeList({ changes }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    paddingVertical: 10,
-    paddingHorizontal: SPACING.card,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: 10 },
   text: { flex: 1 },
 });

@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatTermRange } from '../../i18n/formatters';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { useTheme } from '../../theme/ThemeContext';
-import { SPACING } from '../../theme/tokens';
 import { MAX_FONT_SCALES } from '../../theme/typography';
 import { countClasses } from '../../timetable/sessions';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
-import { RowGroup } from '../common/RowGroup';
+import { ROW_LAYOUT, RowGroup } from '../common/RowGroup';
 
 function Statistic({ count, unitKey, color }) {
   const { getText } = useTranslator();
@@ -55,13 +54,7 @@ export function ImportSummaryCard({ timetable }) {
 }
 
 const styles = StyleSheet.create({
-  file: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    paddingVertical: 12,
-    paddingHorizontal: SPACING.card,
-  },
+  file: { ...ROW_LAYOUT, paddingVertical: 12 },
   fileText: { flex: 1 },
   statistics: { flexDirection: 'row', paddingVertical: 14 },
   statistic: { flex: 1, alignItems: 'center' },

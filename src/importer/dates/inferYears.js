@@ -1,16 +1,8 @@
-import { countDaysBetween } from '../../timetable/dates';
+import { countDaysBetween, getYear } from '../../timetable/dates';
 import { groupItems } from '../../timetable/groupItems';
 import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { findMaximum } from '../findMaximum';
-import {
-  findNearestYear,
-  getRunSpan,
-  getYear,
-  hasWeekendDate,
-  joinSpans,
-  matchesWeekdays,
-  measureProximity,
-} from './runYears';
+import { findNearestYear, getRunSpan, hasWeekendDate, joinSpans, matchesWeekdays, measureProximity } from './runYears';
 import { findFullDate, findTitleYear, JANUARY, MARCH } from './yearHints';
 
 // Nearest first. A date falls on each weekday within six years of any year.

@@ -1,7 +1,7 @@
-import { getDayOfMonth } from '../../timetable/dates';
+import { getDayOfMonth, getYear } from '../../timetable/dates';
 import { inferYears } from './inferYears';
 import { listDateRuns } from './listDateRuns';
-import { getEntryDate, getYear } from './runYears';
+import { getEntryDate } from './runYears';
 
 /** Returns a Map from each date cell to `{ date, isCorrected, isYearAssumed }`. Omits February 29 of a common year. */
 function resolveDateCells(sheets, today) {

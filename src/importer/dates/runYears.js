@@ -1,14 +1,9 @@
 // Compares the possible start years of a run (see `listDateRuns`). A span is `{ start, end }`, two inclusive dates.
-import { addDays, countDaysBetween, createDate, getWeekdayIndex } from '../../timetable/dates';
+import { addDays, countDaysBetween, createDate, getWeekdayIndex, getYear, SATURDAY_INDEX } from '../../timetable/dates';
 import { findMaximum } from '../findMaximum';
 
 // Files list their weeks in order, so a gap before a span counts more than a gap after it.
 const BACKWARD_GAP_WEIGHT = 3;
-const SATURDAY_INDEX = 5;
-
-export function getYear(date) {
-  return Number(date.slice(0, 4));
-}
 
 /** Returns March 1 for February 29 of a common year. */
 export function createCalendarDate(year, { month, day }) {

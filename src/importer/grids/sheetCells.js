@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../../timetable/findPartitionIndex';
 import { groupItems } from '../../timetable/groupItems';
 import { memoizeByKey } from '../../timetable/memoizeByKey';
 import { normalizeText } from '../text';
@@ -70,21 +71,9 @@ export function buildRows(cells) {
     });
 }
 
-/** Returns the index of the first of `cells` that ends in or after `column`, by binary search. */
-function findColumnIndex(cells, column) {
-  let low = 0;
-  let high = cells.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (cells[middle].right < column) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Returns the cells of `row` that overlap the columns from `left` to `right`. */
 export function sliceRow({ cells }, { left, right }) {
-  const startIndex = findColumnIndex(cells, left);
+  const startIndex = findPartitionIndex(cells, (cell) => cell.right < left);
   let endIndex = startIndex;
   while (endIndex < cells.length && cells[endIndex].left <= right) endIndex += 1;
   return cells.slice(startIndex, endIndex);
