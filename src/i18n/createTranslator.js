@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { createLocalInstant } from '../timetable/dates';
+import { memoizeByKey } from '../timetable/memoizeByKey';
 import englishApp from './en/app.json';
 import englishWidgets from './en/widgets.json';
 import koreanApp from './ko/app.json';
@@ -25,6 +26,12 @@ function selectPluralForm(message, count) {
 /** `language` is 'ko' or 'en'. */
 export function createTranslator(language) {
   const translations = TRANSLATIONS[language];
+  // Every cell of a day, and many widget timeline entries, format the same date.
+  const getDateFormatter = memoizeByKey((formatName) =>
+    memoizeByKey((date) =>
+      format(createLocalInstant(date), translations.dateFormats[formatName], { locale: DATE_LOCALES[language] }),
+    ),
+  );
 
   return {
     language,
@@ -34,7 +41,6 @@ export function createTranslator(language) {
       return selectPluralForm(message, values.count).replace(PLACEHOLDER_PATTERN, (_match, name) => values[name]);
     },
     /** `formatName` is a key of `dateFormats` in the translation files. */
-    formatDate: (date, formatName) =>
-      format(createLocalInstant(date), translations.dateFormats[formatName], { locale: DATE_LOCALES[language] }),
+    formatDate: (date, formatName) => getDateFormatter(formatName)(date),
   };
 }

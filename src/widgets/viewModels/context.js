@@ -24,7 +24,6 @@ function buildStyle(kind, professorColor) {
 /** Returns the input of the view model functions. Its caches are shared by all entries of the iOS timelines. */
 export function createWidgetContext({ timetable, professorColors, settings, language }) {
   const { getText, formatDate } = createTranslator(language);
-  const getDateFormatter = memoizeByKey((formatName) => memoizeByKey((date) => formatDate(date, formatName)));
   const getProfessorColor = memoizeByKey((professor) => findProfessorColor(professorColors, professor));
   const getStyleBuilder = memoizeByKey((kind) => memoizeByKey((professorColor) => buildStyle(kind, professorColor)));
   const getStyle = (session) => getStyleBuilder(session.kind)(getProfessorColor(session.professor));
@@ -33,7 +32,7 @@ export function createWidgetContext({ timetable, professorColors, settings, lang
     settings,
     weeks: listWeeks(timetable),
     getText,
-    formatDate: (date, formatName) => getDateFormatter(formatName)(date),
+    formatDate,
     getStyle,
     getSnapshot: memoizeByKey((date) => buildWidgetSnapshot(timetable, createLocalInstant(date))),
     getWeekGrid: memoizeByKey((week) => buildWeekGrid(week, getStyle)),
